@@ -18,7 +18,8 @@ const TROUSER_LEG_WIDTH = 16;
 const SHORTS_LEG_WIDTH = 19;
 const FRONT_PELVIS_RADIUS = 10;
 const SIDE_PELVIS_RADIUS = 14;
-const SKIRT_HEM_OFFSET = 16;
+const FRONT_SKIRT_HEM_OFFSET = 16;
+const SIDE_SKIRT_HEM_OFFSET = 10;
 
 function drawFoot({ ankle, angle, flipFoot }: Leg, { feet, shoeColour }: Clothing): string {
   return applyTransform(
@@ -76,8 +77,7 @@ function createSkirtPath({ view, skeleton }: Person, { left, right }: LegPose): 
     firstKnee[0] <= right.knee[0] ? [firstKnee, right.knee] : [right.knee, firstKnee];
   const leftNormal = getAngle(leftHip, leftKnee) + 90;
   const rightNormal = getAngle(rightHip, rightKnee) - 90;
-  const hipOffset = isSideView ? SIDE_PELVIS_RADIUS : FRONT_PELVIS_RADIUS;
-  const hemOffset = isSideView ? SIDE_PELVIS_RADIUS : SKIRT_HEM_OFFSET;
+  const hemOffset = isSideView ? SIDE_SKIRT_HEM_OFFSET : FRONT_SKIRT_HEM_OFFSET;
   const leftHem = offsetPoint(leftKnee, leftNormal, hemOffset);
   const rightHem = offsetPoint(rightKnee, rightNormal, hemOffset);
   const hemControl = offsetPoint(
@@ -85,8 +85,8 @@ function createSkirtPath({ view, skeleton }: Person, { left, right }: LegPose): 
     getAngle(leftHem, rightHem) + 90,
     7,
   );
-  const leftWaist = offsetPoint(leftHip, leftNormal, hipOffset);
-  const rightWaist = offsetPoint(rightHip, rightNormal, hipOffset);
+  const leftWaist = offsetPoint(leftHip, leftNormal, FRONT_PELVIS_RADIUS);
+  const rightWaist = offsetPoint(rightHip, rightNormal, FRONT_PELVIS_RADIUS);
   return `M${leftWaist}L${leftHem}Q${hemControl} ${rightHem}L${rightWaist}Z`;
 }
 

@@ -1,7 +1,7 @@
 import { getEdgeColour, replaceColours } from './colours';
 import type { Layer, PersonLayer } from './composition-schema';
 import { drawArm } from './draw-arm';
-import { drawHead } from './draw-head';
+import { drawBackHair, drawHead } from './draw-head';
 import { drawLeg, drawPelvis } from './draw-legs';
 import { loadArtFragment } from './fragments';
 import { resolvePerson, type Person } from './resolve-person';
@@ -26,7 +26,7 @@ export function drawPerson(
 ): string {
   const person = resolvePerson(layer.source.replace('person:', ''), layer);
   const head = drawHead(person, drawAttachedLayers(layer.headLayers));
-  if (layer.headOnly) return head;
+  if (layer.headOnly) return drawBackHair(person) + head;
 
   const leftArm = drawArm(person, 'left');
   const rightArm = drawArm(person, 'right');
@@ -37,6 +37,7 @@ export function drawPerson(
   const backArms = (isLeftArmBehind ? leftArm : '') + (isRightArmBehind ? rightArm : '');
   const frontArms = (isLeftArmBehind ? '' : leftArm) + (isRightArmBehind ? '' : rightArm);
   const upperBody = [
+    drawBackHair(person),
     drawTop(person),
     drawAttachedLayers(layer.bodyLayers),
     head,
