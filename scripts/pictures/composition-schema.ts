@@ -13,7 +13,10 @@ const transformSchema = z.strictObject({
 const artworkLayerSchema = transformSchema.extend({
   source: z
     .string()
-    .regex(/^(noto|object|mark):[a-z0-9-]+$/, 'Expected noto:, object: or mark: and a name'),
+    .regex(
+      /^(noto|object|mark|brand):[a-z0-9-]+$/,
+      'Expected noto:, object:, mark: or brand: and a name',
+    ),
   recolor: z.record(z.string(), z.string()).optional(),
 });
 

@@ -8,6 +8,12 @@ interface IconSet {
   aliases: Record<string, { parent: string }>;
 }
 
+const DIRECTORY_BY_NAMESPACE: Record<string, string> = {
+  object: 'objects',
+  mark: 'marks',
+  brand: 'brand',
+};
+
 const fragmentCache = new Map<string, string>();
 let notoIconSet: IconSet | undefined;
 
@@ -57,6 +63,9 @@ function loadNotoFragment(name: string): string {
 
 /** Returns the markup of a source such as `noto:dog`, `object:comb` or `mark:arrow`. */
 export function loadSourceFragment(source: string): string {
-  const [namespace, name = ''] = source.split(':');
-  return namespace === 'noto' ? loadNotoFragment(name) : loadArtFragment(`${namespace}s`, name);
+  const [namespace = '', name = ''] = source.split(':');
+  if (namespace === 'noto') return loadNotoFragment(name);
+  const directory = DIRECTORY_BY_NAMESPACE[namespace];
+  if (!directory) throw new Error(`Unknown namespace in source "${source}"`);
+  return loadArtFragment(directory, name);
 }

@@ -1,18 +1,25 @@
 import sharp, { type Sharp } from 'sharp';
 import { createSvgDocument } from './svg';
 
-function rasterizeMarkup(markup: string, pixelSize: number): Sharp {
-  return sharp(Buffer.from(createSvgDocument(markup, pixelSize)));
+export const WEBP_OPTIONS = { quality: 80, alphaQuality: 80, effort: 2 };
+
+async function rasterizeMarkup(
+  id: string,
+  markup: string,
+  pixelSize: number,
+  setFormat: (image: Sharp) => Sharp,
+): Promise<Buffer> {
+  try {
+    return await setFormat(sharp(Buffer.from(createSvgDocument(markup, pixelSize)))).toBuffer();
+  } catch (error) {
+    throw new Error(`Cannot rasterize "${id}": ${String(error)}`, { cause: error });
+  }
 }
 
 export function renderPng(id: string, markup: string, pixelSize: number): Promise<Buffer> {
-  return encodeImage(id, () => rasterizeMarkup(markup, pixelSize).png());
+  return rasterizeMarkup(id, markup, pixelSize, (image) => image.png());
 }
 
-async function encodeImage(id: string, createImage: () => Sharp): Promise<Buffer> {
-  try {
-    return await createImage().toBuffer();
-  } catch (error) {
-    throw new Error(`Composition "${id}": ${String(error)}`, { cause: error });
-  }
+export function renderWebp(id: string, markup: string, pixelSize: number): Promise<Buffer> {
+  return rasterizeMarkup(id, markup, pixelSize, (image) => image.webp(WEBP_OPTIONS));
 }

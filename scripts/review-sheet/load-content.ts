@@ -1,0 +1,55 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { readJsonFile } from '../pictures/json';
+
+// These schemas hold only the fields that the review sheet prints.
+const topicSchema = z.object({
+  id: z.string(),
+  partId: z.string(),
+  titleVi: z.string(),
+  titleEn: z.string(),
+});
+
+const questionGroupSchema = z.object({
+  questionVi: z.string(),
+  questionEn: z.string(),
+  thingCardId: z.string(),
+});
+
+const cardSchema = z.object({
+  id: z.string(),
+  topicId: z.string(),
+  textEn: z.string(),
+  textViNorth: z.string(),
+  textViSouth: z.string(),
+  imageAsset: z.string(),
+  order: z.number(),
+});
+
+export type Topic = z.infer<typeof topicSchema>;
+export type QuestionGroup = z.infer<typeof questionGroupSchema>;
+export type Card = z.infer<typeof cardSchema>;
+
+export interface Content {
+  topics: Topic[];
+  questionGroups: QuestionGroup[];
+  cards: Card[];
+}
+
+export function loadContent(contentDirectory: string): Content {
+  const cardsDirectory = path.join(contentDirectory, 'cards');
+  return {
+    topics: readJsonFile(path.join(contentDirectory, 'topics.json'), z.array(topicSchema)),
+    questionGroups: readJsonFile(
+      path.join(contentDirectory, 'question-groups.json'),
+      z.array(questionGroupSchema),
+    ),
+    cards: fs
+      .readdirSync(cardsDirectory)
+      .filter((fileName) => fileName.endsWith('.json'))
+      .flatMap((fileName) =>
+        readJsonFile(path.join(cardsDirectory, fileName), z.array(cardSchema)),
+      ),
+  };
+}
