@@ -1,0 +1,105 @@
+import { ignoreError } from '@/lib/ignore-error';
+import type { Services } from '@/lib/services/types';
+import { loadRecords } from './load-records';
+import {
+  ARCHIVE_KEY_PREFIX,
+  getRecordFilePath,
+  getRecordKey,
+  parseRecord,
+  serializeRecord,
+  TEMPORARY_KEY_PREFIX,
+  type StoredRecord,
+} from './record-format';
+import type { Settings } from './schemas';
+
+interface StoredEntry {
+  value: string | null;
+  record: StoredRecord | null;
+}
+
+export type RecordStore = ReturnType<typeof createRecordStore>;
+
+/** Owns persistence. Operations run one at a time, and any interruption leaves a whole record. */
+export function createRecordStore({ keyValueStore, mediaStore, system }: Services) {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(ignoreError);
+    return result;
+  }
+
+  async function readEntry(key: string): Promise<StoredEntry> {
+    const [entry] = await keyValueStore.getItems([key]);
+    const value = entry?.[1] ?? null;
+    return { value, record: value === null ? null : parseRecord(key, value) };
+  }
+
+  async function deleteRecordFile(record: StoredRecord | null): Promise<void> {
+    const filePath = getRecordFilePath(record);
+    if (filePath !== null) await mediaStore.deleteFile(filePath);
+  }
+
+  // iOS keeps a failed write in memory and persists it with the next one, so it must be undone.
+  // A step that fails stops the rollback: the new file stays while a key may still refer to it.
+  async function rollBack(record: StoredRecord, previous: StoredEntry | null): Promise<void> {
+    const key = getRecordKey(record);
+    if (previous?.value === null) await keyValueStore.removeItem(key);
+    else if (previous) await keyValueStore.setItem(key, previous.value);
+    await keyValueStore.removeItem(TEMPORARY_KEY_PREFIX + key);
+    await deleteRecordFile(record);
+  }
+
+  async function writeRecord(record: StoredRecord, previous: StoredEntry, sourceUri?: string) {
+    const key = getRecordKey(record);
+    const value = serializeRecord(record);
+    const filePath = getRecordFilePath(record);
+    let isRealKeyWritten = false;
+
+    if (previous.value !== null && previous.record === null) {
+      const archiveKey = `${ARCHIVE_KEY_PREFIX}${key}:${system.createUuid()}`;
+      await keyValueStore.setItem(archiveKey, previous.value);
+    }
+    try {
+      if (sourceUri && filePath) await mediaStore.saveFile(sourceUri, filePath);
+      await keyValueStore.setItem(TEMPORARY_KEY_PREFIX + key, value);
+      isRealKeyWritten = true;
+      await keyValueStore.setItem(key, value);
+    } catch (error) {
+      await rollBack(record, isRealKeyWritten ? previous : null).catch(ignoreError);
+      throw error;
+    }
+    await keyValueStore.removeItem(TEMPORARY_KEY_PREFIX + key).catch(ignoreError);
+    await deleteRecordFile(previous.record).catch(ignoreError);
+  }
+
+  return {
+    loadRecords: () => enqueue(() => loadRecords(keyValueStore)),
+
+    /** `sourceUri` is the file to copy to the record's `filePath`. Rejects with nothing changed. */
+    saveRecord: (record: StoredRecord, sourceUri?: string) =>
+      enqueue(async () => writeRecord(record, await readEntry(getRecordKey(record)), sourceUri)),
+
+    /**
+     * Applies `changes` to the stored settings, or to `current` when none are stored. Settings that
+     * launch failed to read are therefore not replaced by defaults.
+     */
+    saveSettings: (current: Settings, changes: Partial<Settings>) =>
+      enqueue(async () => {
+        const previous = await readEntry('settings');
+        const base = previous.record?.type === 'settings' ? previous.record.data : current;
+        await writeRecord({ type: 'settings', data: { ...base, ...changes } }, previous);
+      }),
+
+    /** Deletes the record and its file, unless a newer file has replaced it in the meantime. */
+    deleteRecord: (record: StoredRecord) =>
+      enqueue(async () => {
+        const key = getRecordKey(record);
+        const storedFilePath = getRecordFilePath((await readEntry(key)).record);
+        if (storedFilePath !== null && storedFilePath !== getRecordFilePath(record)) return;
+        await deleteRecordFile(record);
+        await keyValueStore.removeItem(TEMPORARY_KEY_PREFIX + key);
+        await keyValueStore.removeItem(key);
+      }),
+  };
+}
