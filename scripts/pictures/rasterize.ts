@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import { createSvgDocument } from './svg';
 
-export const WEBP_OPTIONS = { quality: 80, alphaQuality: 80, effort: 2 };
+export const WEBP_OPTIONS = { quality: 80, alphaQuality: 80, effort: 4 };
 
 async function rasterizeMarkup(
   id: string,

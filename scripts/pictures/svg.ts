@@ -1,4 +1,4 @@
-export const CANVAS_SIZE = 128;
+const CANVAS_SIZE = 128;
 export const CANVAS_CENTRE = CANVAS_SIZE / 2;
 
 /** Wraps `markup` in an SVG document that maps the canvas to `pixelSize` pixels. */

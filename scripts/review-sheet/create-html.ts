@@ -56,7 +56,7 @@ function createTopicSection(topic: Topic, content: Content, pictureUrls: Picture
 }
 
 function createTopicLink(topic: Topic): string {
-  return `<li><a href="#${escapeHtml(topic.id)}">${formatTopicTitle(topic)} (${escapeHtml(topic.partId)})</a></li>`;
+  return `<li><a href="#${escapeHtml(topic.id)}">${formatTopicTitle(topic)} <small>${escapeHtml(topic.id)}</small></a></li>`;
 }
 
 /** Returns the review sheet. `pictureUrls` maps each card's `imageAsset` to an image URL. */

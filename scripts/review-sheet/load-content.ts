@@ -6,7 +6,6 @@ import { readJsonFile } from '../pictures/json';
 // These schemas hold only the fields that the review sheet prints.
 const topicSchema = z.object({
   id: z.string(),
-  partId: z.string(),
   titleVi: z.string(),
   titleEn: z.string(),
 });

@@ -14,7 +14,7 @@ body {
 h1 {
   color: #5865b5;
 }
-h2 small,
+small,
 .card-id {
   color: #5f5f6b;
   font-size: 8pt;
@@ -22,7 +22,10 @@ h2 small,
 }
 nav {
   columns: 3;
-  font-size: 10pt;
+  font-size: 9pt;
+}
+nav ol {
+  margin: 0;
 }
 nav a {
   color: inherit;
