@@ -1,0 +1,78 @@
+import type { ExpoConfig } from 'expo/config';
+import palette from './lib/theme/palette.json';
+import englishStrings from './locales/en.json';
+import { version } from './package.json';
+
+// A development build loads its JavaScript from Metro, so it alone keeps the network permission.
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+const applicationId = isDevelopmentBuild ? 'app.liulo.cards.dev' : 'app.liulo.cards';
+const buildNumber = 1;
+const microphonePermission = englishStrings.ios.NSMicrophoneUsageDescription;
+
+const config: ExpoConfig = {
+  name: isDevelopmentBuild ? 'Líu Lo Dev' : 'Líu Lo',
+  slug: 'liu-lo',
+  version,
+  // expo-router requires a scheme. Every link opens Home.
+  scheme: applicationId,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', vi: './locales/vi.json' },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // By default a restored iPhone would get the files back without their records.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    },
+  },
+  android: {
+    package: applicationId,
+    versionCode: buildNumber,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: palette.light.base.picture,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      ...(isDevelopmentBuild ? [] : ['android.permission.INTERNET']),
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
+    ['expo-localization', { supportedLocales: ['en', 'vi'] }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      'expo-image-picker',
+      {
+        // False would remove the microphone permission from the whole app.
+        microphonePermission,
+        cameraPermission: englishStrings.ios.NSCameraUsageDescription,
+        photosPermission: englishStrings.ios.NSPhotoLibraryUsageDescription,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: palette.light.base.screen,
+        dark: { backgroundColor: palette.dark.base.screen },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { CardBrowserScreen as default } from '@/components/card-browser/card-browser-screen';

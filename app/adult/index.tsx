@@ -1,0 +1,1 @@
+export { AdultMenuScreen as default } from '@/components/adult/adult-menu-screen';

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ADULT_LIST_PROPS, AdultScreen } from '@/components/adult/adult-screen';
+import { ReturnToChildButton } from '@/components/adult/return-to-child-button';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Panel, PanelSegment } from '@/components/ui/panel';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { selectSet, selectSets } from '@/lib/store/selectors';
+import { checkSetLimit } from '@/lib/store/thunks/sets';
+import { SetActionsDialog } from './set-actions-dialog';
+import { SetRadioRow, SetRow } from './set-row';
+
+export function SetsScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sets = useAppSelector(selectSets);
+  const [menuSetId, setMenuSetId] = useState<string | null>(null);
+  const menuSet = useAppSelector((state) => selectSet(state, menuSetId));
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        size="large"
+        icon={Plus}
+        label={t('sets.newSet')}
+        onPress={() => dispatch(checkSetLimit()) && router.navigate('/adult/sets/new')}
+      />
+      <ReturnToChildButton variant="outline" />
+    </ButtonRow>
+  );
+
+  return (
+    <AdultScreen title={t('sets.title')} footer={footer}>
+      <FlashList
+        {...ADULT_LIST_PROPS}
+        data={sets}
+        keyExtractor={(set) => set.id}
+        renderItem={({ item, index }) => (
+          <PanelSegment isFirst={index === 0} isLast={index === sets.length - 1}>
+            <SetRow set={item} onOpenMenu={setMenuSetId} />
+          </PanelSegment>
+        )}
+        ListHeaderComponent={
+          <View className="pb-4">
+            <Panel>
+              <SetRadioRow setId={null} title={t('sets.noSet')} />
+            </Panel>
+          </View>
+        }
+        ListEmptyComponent={<EmptyState title={t('sets.emptyTitle')} body={t('sets.emptyBody')} />}
+      />
+      {menuSet && <SetActionsDialog set={menuSet} onClose={() => setMenuSetId(null)} />}
+    </AdultScreen>
+  );
+}
