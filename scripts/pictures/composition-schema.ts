@@ -88,7 +88,7 @@ const subjectTemplateSchema = artworkLayerSchema
   .partial({ source: true })
   .extend({
     id: idSchema,
-    template: z.enum(['thing', 'seeing', 'hearing', 'need']),
+    template: z.enum(['thing', 'seeing', 'hearing']),
     layers: layersSchema.optional(),
     person: z.string().optional(),
     expression: z.string().optional(),

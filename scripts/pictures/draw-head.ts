@@ -36,6 +36,7 @@ export function drawHead(person: Person, attachedMarkup: string): string {
   const parts = [
     hasVisibleEars && view === 'front' ? loadArtFragment('people/head', 'ears') : '',
     loadArtFragment('people/head', 'face'),
+    face.tint ? loadArtFragment('people/tints', face.tint) : '',
     turnFeatures(person, features.join('')),
     loadArtFragment('people/hair', `${hair}-${view}`),
     hasVisibleEars && view === 'side' ? loadArtFragment('people/head', 'side-ear') : '',

@@ -27,6 +27,7 @@ export const faceSchema = z.strictObject({
   eyes: z.string(),
   brows: z.string(),
   mouth: z.string(),
+  tint: z.string().optional(),
   overlays: z.array(z.string()).optional(),
 });
 

@@ -7,7 +7,7 @@ export interface Person {
   view: 'front' | 'side';
   hair: string;
   hasVisibleEars: boolean;
-  face: Required<Face>;
+  face: Face & { overlays: string[] };
   clothing: Clothing;
   leftArm: Arm | undefined;
   rightArm: Arm | undefined;

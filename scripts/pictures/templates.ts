@@ -26,7 +26,7 @@ function createSeeingLayers(composition: SubjectTemplate): Layer[] {
   return [
     createSubjectLayer(composition, { x: 81, y: 46, scale: 0.68 }),
     createPersonLayer(person, {
-      x: 27,
+      x: 31,
       y: 96,
       scale: 0.56,
       expression,
@@ -52,22 +52,6 @@ function createHearingLayers(composition: SubjectTemplate): Layer[] {
   ];
 }
 
-function createNeedLayers(composition: SubjectTemplate): Layer[] {
-  const { person = 'boy', expression = 'hopeful' } = composition;
-  return [
-    { source: 'mark:need-bubble' },
-    createSubjectLayer(composition, { x: 80, y: 47, scale: 0.56 }),
-    createPersonLayer(person, {
-      x: 27,
-      y: 96,
-      scale: 0.58,
-      expression,
-      rightArm: 'pointUp',
-      tilt: -6,
-    }),
-  ];
-}
-
 function createColourLayers(colour: string): Layer[] {
   const recolor = {
     '#E5252A': colour,
@@ -88,8 +72,6 @@ export function expandTemplate(composition: Composition): Layer[] {
       return createSeeingLayers(composition);
     case 'hearing':
       return createHearingLayers(composition);
-    case 'need':
-      return createNeedLayers(composition);
     case 'colour':
       return createColourLayers(composition.colour);
   }

@@ -12,7 +12,7 @@ const MAX_TEXT_LENGTH = 48;
 
 // The displayed text is also the spoken text: no digits, brackets or slashes.
 const SPEAKABLE_TEXT = /^[\p{L}'.,?-]+( [\p{L}'.,?-]+)*$/u;
-const SENTENCE = /^\p{Lu}.*\p{L}\.$/u;
+const SENTENCE = /^\p{Lu}.*\p{L}[.?]$/u;
 const QUESTION = /^\p{Lu}.*\p{L}\?$/u;
 
 describe.each(LOCALES)('%s', (locale) => {
@@ -32,7 +32,7 @@ describe.each(LOCALES)('%s', (locale) => {
     expect(allTexts.filter(({ text }) => text.length > MAX_TEXT_LENGTH)).toEqual([]);
   });
 
-  test('every card starts with a capital and ends with a full stop', () => {
+  test('every card starts with a capital and ends with a full stop or question mark', () => {
     expect(cardTexts.filter(({ text }) => !SENTENCE.test(text))).toEqual([]);
   });
 

@@ -32,7 +32,7 @@ test('rejects an unknown field in a nested layer and names the composition and t
 });
 
 test('rejects a template that has no subject', () => {
-  const filePath = project.writeCompositions('topic.json', [{ id: 'empty', template: 'need' }]);
+  const filePath = project.writeCompositions('topic.json', [{ id: 'empty', template: 'seeing' }]);
 
   expect(() => loadCompositions([filePath])).toThrow('exactly one of "source" and "layers"');
 });
