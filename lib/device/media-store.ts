@@ -33,11 +33,18 @@ export function createDeviceMediaStore(): MediaStore {
       return size === 0 ? 'empty' : 'present';
     },
     deleteFile: async (filePath) => deleteIfPresent(getFile(filePath)),
-    deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+    async deleteTemporaryFile(uri) {
+      // For a file of unknown type, Android's picker returns the content URI of the original.
+      if (uri.startsWith('file:')) deleteIfPresent(new File(uri));
+    },
     getUsedBytes() {
       const directory = getMediaDirectory();
       return directory.exists ? (directory.size ?? 0) : 0;
     },
-    hasFreeSpace: () => Paths.availableDiskSpace >= MIN_FREE_BYTES,
+    hasFreeSpace() {
+      // On iOS this getter too returns null when the value cannot be read.
+      const freeBytes = Paths.availableDiskSpace as number | null;
+      return freeBytes === null || freeBytes >= MIN_FREE_BYTES;
+    },
   };
 }

@@ -7,12 +7,22 @@ type PickerResult = Awaited<ReturnType<typeof ImagePicker.getPendingResultAsync>
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 
+const WRITE_ERROR_CODE = 'ERR_FAILED_TO_WRITE_IMAGE';
+const READ_ERROR_CODES = [
+  'ERR_FAILED_TO_READ_IMAGE',
+  'ERR_FAILED_TO_READ_IMAGE_DATA',
+  'ERR_FAILED_CREATING_UI_IMAGE',
+  'ERR_FAILED_TO_READ_FILE',
+  // Android's code for a source that cannot be opened, such as a cloud photo while offline.
+  'ERR_FAILED_TO_WRITE_FILE',
+];
+
 export function createDevicePhotoPicker(mediaStore: MediaStore): PhotoPicker {
   function classifyError(error: unknown): PhotoResult {
     const code = error instanceof Object && 'code' in error ? String(error.code) : '';
     if (code.includes('PERMISSION')) return { status: 'denied' };
-    if (!mediaStore.hasFreeSpace()) return { status: 'no-space' };
-    return { status: code.includes('FAILED_TO_READ') ? 'unreadable' : 'unavailable' };
+    if (code === WRITE_ERROR_CODE || !mediaStore.hasFreeSpace()) return { status: 'no-space' };
+    return { status: READ_ERROR_CODES.includes(code) ? 'unreadable' : 'unavailable' };
   }
 
   async function encodeAndVerify(sourceUri: string): Promise<PhotoResult> {

@@ -1,6 +1,7 @@
 import {
   AudioModule,
   AudioQuality,
+  getRecordingPermissionsAsync,
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   type AudioRecorder,
@@ -38,6 +39,9 @@ export function createDeviceRecorder(): Recorder {
 
   return {
     async requestPermission() {
+      // On Android a request can pause the activity even when the permission is already granted,
+      // which delays the recording and cancels the touch that holds the Record button.
+      if ((await getRecordingPermissionsAsync()).granted) return true;
       return (await requestRecordingPermissionsAsync()).granted;
     },
 

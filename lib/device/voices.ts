@@ -6,16 +6,23 @@ import type { Voice } from '@/lib/services/types';
 
 type SystemVoice = Speech.Voice & { appLanguage: Voice['language'] };
 
-function getRank({ language, appLanguage, identifier, quality }: SystemVoice): number {
-  const isOtherRegion = language.replace('_', '-') !== SPEECH_LANGUAGE_TAGS[appLanguage];
+function getRegionRank({ language, appLanguage }: SystemVoice): number {
+  return language.replace('_', '-') === SPEECH_LANGUAGE_TAGS[appLanguage] ? 0 : 1;
+}
+
+function getQualityRank({ identifier, quality }: SystemVoice): number {
   // iOS reports its premium voices with the default quality.
-  const isHighQuality = quality === Speech.VoiceQuality.Enhanced || identifier.includes('premium');
-  return (isOtherRegion ? 2 : 0) + (isHighQuality ? 0 : 1);
+  if (identifier.includes('premium')) return 0;
+  return quality === Speech.VoiceQuality.Enhanced ? 1 : 2;
 }
 
 /** Android lists voices in hash order; sorting keeps Automatic stable between launches. */
 function compareVoices(first: SystemVoice, second: SystemVoice): number {
-  return getRank(first) - getRank(second) || (first.identifier < second.identifier ? -1 : 1);
+  return (
+    getRegionRank(first) - getRegionRank(second) ||
+    getQualityRank(first) - getQualityRank(second) ||
+    (first.identifier < second.identifier ? -1 : 1)
+  );
 }
 
 function convertAndroidVoices(systemVoices: SystemVoice[]): Voice[] {
@@ -44,6 +51,7 @@ function getSpeakerName(voice: SystemVoice): string {
 }
 
 function convertIosVoices(systemVoices: SystemVoice[]): Voice[] {
+  const vietnameseVoices = systemVoices.filter((voice) => voice.appLanguage === 'vi');
   return systemVoices.map((voice) => ({
     id: voice.identifier,
     name: voice.appLanguage === 'en' ? `${voice.name} (${voice.language})` : voice.name,
@@ -51,8 +59,7 @@ function convertIosVoices(systemVoices: SystemVoice[]): Voice[] {
     // English includes novelty voices, so the system picks. A speaker's lower qualities are
     // not a second voice for the other dialect.
     isAutomaticCandidate:
-      voice.appLanguage === 'vi' &&
-      voice === systemVoices.find((other) => getSpeakerName(other) === getSpeakerName(voice)),
+      voice === vietnameseVoices.find((other) => getSpeakerName(other) === getSpeakerName(voice)),
   }));
 }
 
@@ -67,8 +74,8 @@ export function createVoiceQuery(): () => Promise<Voice[]> {
     } catch (error) {
       // expo-speech shuts the engine down with the Android activity and never restarts it.
       if (hasSucceeded && Platform.OS === 'android') {
-        hasSucceeded = false;
         await reloadAppAsync('The speech engine was shut down');
+        hasSucceeded = false;
       }
       throw error;
     }
