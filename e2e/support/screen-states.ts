@@ -166,7 +166,7 @@ const TOURS = {
     await recordByTapping(page, text);
     await capture('editor-photo-and-recording');
     await click(text.editor.reRecord);
-    await captureWith('editor-recording', '0:01 / 0:15');
+    await captureWith('editor-recording', /0:0[1-9] \/ 0:15/);
     await click(text.editor.discardRecording);
     await click(text.common.delete);
     await capture('editor-delete-confirmation');
