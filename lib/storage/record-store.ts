@@ -1,6 +1,7 @@
 import { ignoreError } from '@/lib/ignore-error';
 import type { Services } from '@/lib/services/types';
 import { loadRecords } from './load-records';
+import { createOperationQueue } from './operation-queue';
 import {
   ARCHIVE_KEY_PREFIX,
   getRecordFilePath,
@@ -15,24 +16,24 @@ import type { Settings } from './schemas';
 interface StoredEntry {
   value: string | null;
   record: StoredRecord | null;
+  /** An earlier save was interrupted, so the temporary key may hold the only copy on disk. */
+  hasRecoveryCopy: boolean;
 }
 
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /** Owns persistence. Operations run one at a time, and any interruption leaves a whole record. */
 export function createRecordStore({ keyValueStore, mediaStore, system }: Services) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueue = createOperationQueue();
 
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(ignoreError);
-    return result;
-  }
-
+  /** Reads what a launch would: the real key, or its recovery copy when the real key is absent. */
   async function readEntry(key: string): Promise<StoredEntry> {
-    const [entry] = await keyValueStore.getItems([key]);
-    const value = entry?.[1] ?? null;
-    return { value, record: value === null ? null : parseRecord(key, value) };
+    const temporaryKey = TEMPORARY_KEY_PREFIX + key;
+    const values = new Map(await keyValueStore.getItems([key, temporaryKey]));
+    const recoveryValue = values.get(temporaryKey) ?? null;
+    const hasRecoveryCopy = recoveryValue !== null && parseRecord(key, recoveryValue) !== null;
+    const value = values.get(key) ?? (hasRecoveryCopy ? recoveryValue : null);
+    return { value, record: value === null ? null : parseRecord(key, value), hasRecoveryCopy };
   }
 
   async function deleteRecordFile(record: StoredRecord | null): Promise<void> {
@@ -50,18 +51,37 @@ export function createRecordStore({ keyValueStore, mediaStore, system }: Service
     await deleteRecordFile(record);
   }
 
+  /** Secures `previous` where a save would overwrite its only copy. */
+  async function preserveEntry(key: string, previous: StoredEntry): Promise<void> {
+    if (previous.value === null) return;
+    if (previous.record === null) {
+      const archiveKey = `${ARCHIVE_KEY_PREFIX}${key}:${system.createUuid()}`;
+      await keyValueStore.setItem(archiveKey, previous.value);
+    } else if (previous.hasRecoveryCopy) {
+      await keyValueStore.setItem(key, previous.value);
+    }
+  }
+
+  async function copyRecordFile(sourceUri: string, filePath: string): Promise<void> {
+    try {
+      await mediaStore.saveFile(sourceUri, filePath);
+    } catch (error) {
+      // No key refers to the partial file yet, so it goes even when storage accepts no write.
+      await mediaStore.deleteFile(filePath).catch(ignoreError);
+      throw error;
+    }
+  }
+
   async function writeRecord(record: StoredRecord, previous: StoredEntry, sourceUri?: string) {
     const key = getRecordKey(record);
     const value = serializeRecord(record);
     const filePath = getRecordFilePath(record);
     let isRealKeyWritten = false;
 
-    if (previous.value !== null && previous.record === null) {
-      const archiveKey = `${ARCHIVE_KEY_PREFIX}${key}:${system.createUuid()}`;
-      await keyValueStore.setItem(archiveKey, previous.value);
-    }
+    if (parseRecord(key, value) === null) throw new Error(`Invalid record for key "${key}"`);
+    await preserveEntry(key, previous);
+    if (sourceUri && filePath) await copyRecordFile(sourceUri, filePath);
     try {
-      if (sourceUri && filePath) await mediaStore.saveFile(sourceUri, filePath);
       await keyValueStore.setItem(TEMPORARY_KEY_PREFIX + key, value);
       isRealKeyWritten = true;
       await keyValueStore.setItem(key, value);
