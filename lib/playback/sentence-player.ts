@@ -23,7 +23,9 @@ export function createSentencePlayer({ speaker, mediaStore }: Services, catalog:
     const { text, locale, rate, chosenVoiceIds } = sentence;
     const voiceId = resolveVoiceId(catalog.getList(), chosenVoiceIds, locale);
     const result = await speaker.speak(text, locale, rate, voiceId);
-    if (result !== 'failed' || voiceId === undefined || sentence !== currentSentence) return;
+    if (voiceId === undefined) return;
+    if (result === 'finished') catalog.markWorking(voiceId);
+    if (result !== 'failed' || sentence !== currentSentence) return;
     if (catalog.getList().failedVoiceIds.includes(voiceId)) return;
     catalog.markFailed(voiceId);
     await speakWithWorkingVoice(sentence);

@@ -35,5 +35,9 @@ export function createVoiceCatalog(speaker: Speaker, onChange: (voiceList: Voice
     refreshList: () => (pendingRefresh ??= queryVoices()),
     markFailed: (voiceId: string) =>
       updateList({ failedVoiceIds: [...voiceList.failedVoiceIds, voiceId] }),
+    markWorking(voiceId: string): void {
+      if (!voiceList.failedVoiceIds.includes(voiceId)) return;
+      updateList({ failedVoiceIds: voiceList.failedVoiceIds.filter((id) => id !== voiceId) });
+    },
   };
 }

@@ -83,8 +83,7 @@ export function selectHasOtherDialectRecordings(state: RootState): boolean {
 /** A failed settings save is kept apart, because it can happen in child mode and must outlast it. */
 export function selectNoticeId(state: RootState): NoticeId | null {
   const { noticeId } = state.session;
-  const isOutdated = noticeId === 'soundOff' && selectSettings(state).soundOn;
-  if (noticeId !== null && !isOutdated) return noticeId;
+  if (noticeId !== null) return noticeId;
   return state.settings.hasSaveFailed ? 'settingsNotSaved' : null;
 }
 

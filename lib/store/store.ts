@@ -8,14 +8,18 @@ import type { RecordingSession } from '@/lib/playback/recording-session';
 import { createSentencePlayer, type SentencePlayer } from '@/lib/playback/sentence-player';
 import { createVoiceCatalog, type VoiceCatalog } from '@/lib/playback/voice-catalog';
 import type { Services } from '@/lib/services/types';
+import { createOperationQueue, type Enqueue } from '@/lib/storage/operation-queue';
 import { createRecordStore, type RecordStore } from '@/lib/storage/record-store';
-import { playbackSlice, voiceListChanged } from './slices/playback';
+import { playbackSlice } from './slices/playback';
 import { recordsSlice } from './slices/records';
 import { sessionSlice } from './slices/session';
 import { createSettingsState, settingsSlice } from './slices/settings';
+import { applyVoiceList } from './thunks/voices';
 
 interface ThunkDependencies extends Services {
   recordStore: RecordStore;
+  /** Serializes set saves, so that each checks its name and the limit against the one before. */
+  enqueueSetSave: Enqueue;
   voiceCatalog: VoiceCatalog;
   sentencePlayer: SentencePlayer;
   /** The recording in progress, and whether it ends without a problem to report. */
@@ -35,11 +39,12 @@ export type AppDispatch = ReturnType<typeof createAppStore>['dispatch'];
 
 export function createAppStore(services: Services) {
   const voiceCatalog = createVoiceCatalog(services.speaker, (voiceList) => {
-    store.dispatch(voiceListChanged(voiceList));
+    store.dispatch(applyVoiceList(voiceList));
   });
   const dependencies: ThunkDependencies = {
     ...services,
     recordStore: createRecordStore(services),
+    enqueueSetSave: createOperationQueue(),
     voiceCatalog,
     sentencePlayer: createSentencePlayer(services, voiceCatalog),
     activeRecording: { current: null },

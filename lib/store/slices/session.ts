@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { settingsChanged } from './settings';
 
 /** A message for the adult about the last action. Child mode never shows one. */
 export type NoticeId =
@@ -57,6 +58,10 @@ export const sessionSlice = createSlice({
       state.editorCardIds = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(settingsChanged, (state, { payload }) => {
+      if (payload.soundOn && state.noticeId === 'soundOff') state.noticeId = null;
+    }),
 });
 
 export const {

@@ -7,6 +7,8 @@ import { noticeChanged } from '../slices/session';
 import type { AppThunk } from '../store';
 import { updateSettings } from './settings';
 
+type SetDraft = Pick<CardSet, 'id' | 'name' | 'cardIds'>;
+
 /** 200 sets of every card fit in the 6 MB that AsyncStorage has on Android. */
 export const MAX_SET_COUNT = 200;
 
@@ -19,10 +21,7 @@ export function checkSetLimit(): AppThunk<boolean> {
   };
 }
 
-/** Creates or replaces the set with `draft.id`. Resolves to whether it was stored. */
-export function saveSet(
-  draft: Pick<CardSet, 'id' | 'name' | 'cardIds'>,
-): AppThunk<Promise<boolean>> {
+function writeSet(draft: SetDraft): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { recordStore }) => {
     const existingSet = selectSet(getState(), draft.id);
     if (!existingSet && !dispatch(checkSetLimit())) return false;
@@ -41,12 +40,19 @@ export function saveSet(
   };
 }
 
+/** Creates or replaces the set with `draft.id`. Resolves to whether it was stored. */
+export function saveSet(draft: SetDraft): AppThunk<Promise<boolean>> {
+  return (dispatch, _getState, { enqueueSetSave }) =>
+    enqueueSetSave(() => dispatch(writeSet(draft)));
+}
+
 export function duplicateSet(set: CardSet, copyLabel: string): AppThunk<Promise<boolean>> {
-  return (dispatch, getState, { system }) => {
-    const usedNames = selectSets(getState()).map(({ name }) => name);
-    const name = createCopyName(set.name, copyLabel, usedNames);
-    return dispatch(saveSet({ id: system.createUuid(), name, cardIds: set.cardIds }));
-  };
+  return (dispatch, getState, { enqueueSetSave, system }) =>
+    enqueueSetSave(() => {
+      const usedNames = selectSets(getState()).map(({ name }) => name);
+      const name = createCopyName(set.name, copyLabel, usedNames);
+      return dispatch(writeSet({ id: system.createUuid(), name, cardIds: set.cardIds }));
+    });
 }
 
 export function deleteSet(set: CardSet): AppThunk<Promise<void>> {
