@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 import palette from './lib/theme/palette.json';
 import englishStrings from './locales/en.json';
 import { version } from './package.json';
@@ -6,11 +7,12 @@ import { version } from './package.json';
 // A development build loads its JavaScript from Metro, so it alone keeps the network permission.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const applicationId = isDevelopmentBuild ? 'app.liulo.cards.dev' : 'app.liulo.cards';
+const name = isDevelopmentBuild ? 'Líu Lo Dev' : 'Líu Lo';
 const buildNumber = 1;
 const microphonePermission = englishStrings.ios.NSMicrophoneUsageDescription;
 
 const config: ExpoConfig = {
-  name: isDevelopmentBuild ? 'Líu Lo Dev' : 'Líu Lo',
+  name,
   slug: 'liu-lo',
   version,
   // expo-router requires a scheme. Every link opens Home.
@@ -26,8 +28,12 @@ const config: ExpoConfig = {
     buildNumber: String(buildNumber),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // By default a restored iPhone would get the files back without their records.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // The default is the Xcode product name, "LuLo", which has lost its non-ASCII letter.
+      CFBundleName: name,
+      // By default a restored iPhone would get the files back without their records.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -75,4 +81,24 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A font size change would recreate the activity, which shuts down expo-speech's engine. */
+function withFontScaleHandling(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (modConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults).$;
+    const configChanges = new Set(attributes['android:configChanges']?.split('|'));
+    attributes['android:configChanges'] = [...configChanges.add('fontScale')].join('|');
+    return modConfig;
+  });
+}
+
+/** Removes the Info.plist keys that let a development build reach Metro on the local network. */
+function withoutLocalNetworkKeys(expoConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(expoConfig, (modConfig) => {
+    delete modConfig.modResults.NSAppTransportSecurity;
+    delete modConfig.modResults.NSBonjourServices;
+    delete modConfig.modResults.NSLocalNetworkUsageDescription;
+    return modConfig;
+  });
+}
+
+export default withFontScaleHandling(isDevelopmentBuild ? config : withoutLocalNetworkKeys(config));
