@@ -59,7 +59,11 @@ export function AdultScreen({ title, hasBackButton = true, footer, children }: A
 }
 
 export function ScrollingContent({ children }: { children: ReactNode }) {
-  return <ScrollView tabIndex={0} contentContainerClassName="gap-4 px-4 pb-4 pt-1">{children}</ScrollView>;
+  return (
+    <ScrollView tabIndex={0} contentContainerClassName="gap-4 px-4 pb-4 pt-1">
+      {children}
+    </ScrollView>
+  );
 }
 
 /** Props that every virtualized list of an adult screen shares. */

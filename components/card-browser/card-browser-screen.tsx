@@ -35,6 +35,7 @@ export function CardBrowserScreen() {
       <Button
         variant="outline"
         label={t('browser.clearFilters')}
+        className="px-6"
         onPress={() => setFilters(NO_FILTERS)}
       />
     </EmptyState>

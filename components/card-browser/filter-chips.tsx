@@ -3,8 +3,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import type { CardFilters } from '@/lib/content/card-filters';
 import { parts, subcategories, topics } from '@/lib/content/library';
 import { getTitle } from '@/lib/content/locale';
@@ -35,7 +35,7 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
   );
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ChipRow>
       <ChoiceChip
         label={t('browser.part')}
         allLabel={t('browser.allParts')}
@@ -88,6 +88,6 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
         isActive={hasPhoto}
         onPress={() => changeFilters({ hasPhoto: !hasPhoto })}
       />
-    </View>
+    </ChipRow>
   );
 });

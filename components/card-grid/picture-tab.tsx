@@ -28,7 +28,7 @@ export function PictureTab(props: PictureTabProps) {
       disabled={isDisabled}
       className={mergeClasses(
         'items-center justify-center rounded-2xl border-[3px] active:opacity-70',
-        isTitleVisible ? 'min-h-14 flex-1 py-0.5' : 'size-14',
+        isTitleVisible ? 'min-h-14 min-w-[22%] shrink grow py-0.5' : 'size-14',
         isSelected ? 'border-part-foreground' : 'border-transparent',
         isDisabled ? 'bg-muted' : 'bg-card',
       )}

@@ -40,7 +40,7 @@ export function PartTile({ part, isStacked }: PartTileProps) {
           <Text
             className={mergeClasses(
               'font-bold',
-              isStacked ? 'text-3xl' : 'text-2xl',
+              isStacked ? 'text-3xl' : 'text-xl min-[380px]:text-2xl',
               hasCards ? 'text-part-foreground' : 'text-muted-foreground',
             )}
           >
@@ -52,7 +52,7 @@ export function PartTile({ part, isStacked }: PartTileProps) {
         </View>
         <View
           className={mergeClasses(
-            isStacked ? 'mx-4 min-h-32 grow' : 'mr-3 mt-2 w-[42%]',
+            isStacked ? 'mx-4 min-h-32 grow' : 'mr-3 mt-2 w-[33%] min-[380px]:w-[42%]',
             hasCards ? 'opacity-100' : 'opacity-25',
           )}
         >

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ADULT_LIST_PROPS } from '@/components/adult/adult-screen';
@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { PanelSegment } from '@/components/ui/panel';
 import { SearchInput } from '@/components/ui/search-input';
 import type { CardSelection } from '@/lib/sets/card-selection';
-import { buildChecklistRows } from '@/lib/sets/checklist-rows';
+import { buildChecklistRows, type ChecklistRow } from '@/lib/sets/checklist-rows';
 import { BasicNeedsOffer } from './basic-needs-offer';
 import { ChecklistRowView } from './checklist-row';
 
@@ -27,6 +27,8 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
   const [onlyCardIds, setOnlyCardIds] = useState<Set<string> | null>(null);
   // Topics start collapsed in the whole library and expanded in a narrowed list.
   const [toggledTopicIds, setToggledTopicIds] = useState<string[]>([]);
+  const listRef = useRef<FlashListRef<ChecklistRow>>(null);
+  const searchOffset = useRef(0);
   const matches = useCardSearch(query);
   const isNarrowed = query.trim() !== '' || onlyCardIds !== null;
 
@@ -50,6 +52,11 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
     setToggledTopicIds([]);
   }
 
+  // Otherwise the keyboard covers the matches on a small phone.
+  function scrollSearchToTop() {
+    listRef.current?.scrollToOffset({ offset: searchOffset.current, animated: true });
+  }
+
   function toggleOnlySelected() {
     setOnlyCardIds(onlyCardIds ? null : new Set(selection.getCardIds()));
     setToggledTopicIds([]);
@@ -58,6 +65,7 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
   return (
     <FlashList
       {...ADULT_LIST_PROPS}
+      ref={listRef}
       testID="card-checklist"
       data={rows}
       keyExtractor={(row) => row.key}
@@ -74,7 +82,9 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
             selection={selection}
             onAdd={() => onlyCardIds && setOnlyCardIds(new Set(selection.getCardIds()))}
           />
-          <SearchInput query={query} onChange={changeQuery} />
+          <View onLayout={({ nativeEvent }) => (searchOffset.current = nativeEvent.layout.y)}>
+            <SearchInput query={query} onChange={changeQuery} onFocus={scrollSearchToTop} />
+          </View>
           <View className="flex-row">
             <Chip
               icon={ListChecks}

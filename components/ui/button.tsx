@@ -7,7 +7,7 @@ import { Text } from './text';
 import { useColors, type ColorToken } from './theme-scope';
 
 const getButtonClasses = cva(
-  'flex-row items-center justify-center gap-2 rounded-tile border py-2 active:opacity-70',
+  'flex-row items-center justify-center gap-1.5 rounded-tile border py-2 active:opacity-70',
   {
     variants: {
       variant: {
@@ -17,7 +17,7 @@ const getButtonClasses = cva(
         destructive: 'border-destructive bg-destructive',
         destructiveOutline: 'border-border bg-card',
       },
-      size: { default: 'min-h-12 px-4', large: 'min-h-14 px-5' },
+      size: { default: 'min-h-12 px-3', large: 'min-h-14 px-5' },
     },
   },
 );

@@ -8,9 +8,10 @@ import { Input } from './input';
 interface SearchInputProps {
   query: string;
   onChange: (query: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchInput({ query, onChange }: SearchInputProps) {
+export function SearchInput({ query, onChange, onFocus }: SearchInputProps) {
   const { t } = useTranslation();
 
   return (
@@ -19,6 +20,7 @@ export function SearchInput({ query, onChange }: SearchInputProps) {
       placeholder={t('common.searchCards')}
       value={query}
       onChangeText={onChange}
+      onFocus={onFocus}
       autoCapitalize="none"
       enterKeyHint="search"
       leading={<Icon icon={Search} color="muted-foreground" />}

@@ -18,7 +18,7 @@ import { createSamplePhoto, openCardEditor, pickPhoto, recordByTapping } from '.
 
 const SET_NAMES = {
   en: ['Lesson 1', 'Mealtime', 'Animals for the Tuesday afternoon group'],
-  vi: ['Bài 1', 'Giờ ăn', 'Con vật cho nhóm học chiều thứ ba mỗi tuần'.slice(0, 40)],
+  vi: ['Bài 1', 'Giờ ăn', 'Các con vật cho nhóm học buổi chiều mai'],
 };
 
 function createSampleSets(language) {
@@ -91,7 +91,7 @@ const TOURS = {
     await holdUntil(page, getGear(page), () => captureWith('gate-challenge', text.gate.challenge));
   },
 
-  async smallCards({ page, open, capture, click, getItemTitle, waterText }) {
+  async smallCards({ page, open, capture, getItemTitle, waterText }) {
     await open({ settings: { cardSize: 'small', holdToSelectMs: 1000 } });
     await holdUntil(page, getButton(page, getItemTitle(getPart('want'))), () =>
       expect(getButton(page, waterText)).toBeVisible(),
@@ -267,7 +267,7 @@ const TOURS = {
     await captureWith('set-editor-not-enough-space', text.notices.notEnoughSpace.title);
   },
 
-  async unexpected({ page, text, open, captureWith, goBack }) {
+  async unexpected({ page, text, open, captureWith }) {
     await open();
     await openAdultScreen(page, text.about.title, text);
     const navigate = (path) =>
