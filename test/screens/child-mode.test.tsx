@@ -1,20 +1,248 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import SoundManager from 'react-native/Libraries/Components/Sound/SoundManager';
+import { cards } from '@/lib/content/library';
+import { createSetRecord } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
-import { openAdultMenu, press, renderApp } from '../support/app';
+import { advanceTime, press, renderApp, restartApp } from '../support/app';
+import {
+  chooseOption,
+  openSettings,
+  renderAppWithSettings,
+  returnToChildMode,
+} from '../support/settings';
+import { cancelTouch, endTouch, holdTouch, startTouch, tapElement } from '../support/touch';
+
+const WATER = 'I want some water.';
+const HELP = 'Please help me.';
+
+const mockRenderedCardIds = new Set();
+
+// The real card, in a profiler that reports each commit of the card or of anything inside it.
+jest.mock('@/components/card-grid/picture-card', () => {
+  const { Profiler } = jest.requireActual('react');
+  const { PictureCard } = jest.requireActual('@/components/card-grid/picture-card');
+  return {
+    PictureCard: (props) => (
+      <Profiler id={props.card.id} onRender={(cardId) => mockRenderedCardIds.add(cardId)}>
+        <PictureCard {...props} />
+      </Profiler>
+    ),
+  };
+});
+
+const getButton = (name) => screen.getByRole('button', { name });
+const queryHighlight = (id) => screen.queryByTestId(`highlight-${id}`);
+const getTexts = () => screen.getAllByText(/./).map(({ props }) => props.children);
+
+async function renderGrid(partTitle, services = createFakeServices()) {
+  await renderApp(services);
+  await press(partTitle);
+  return services;
+}
 
 test('acceptance check 1: the water card shows and speaks its Northern sentence on first launch', async () => {
-  const { speaker } = await renderApp(createFakeServices({ deviceLanguage: 'vi' }));
-  await press('Con muốn');
+  const { speaker } = await renderGrid('Con muốn', createFakeServices({ deviceLanguage: 'vi' }));
   await press('Con muốn uống nước.');
 
   expect(screen.getByText('Con muốn uống nước.')).toBeOnTheScreen();
   expect(speaker.calls.at(-1)).toMatchObject({ text: 'Con muốn uống nước.', locale: 'vi-N' });
 });
 
-test('Return to child mode shows Home', async () => {
-  await renderApp();
-  await openAdultMenu();
-  await press('Return to child mode');
+test('acceptance check 2: after a switch to Southern, the bowl card shows and speaks "chén"', async () => {
+  const { speaker } = await renderGrid('Con biết', createFakeServices({ deviceLanguage: 'vi' }));
+  expect(screen.getByText('Đây là cái bát.')).toBeOnTheScreen();
+  await press('Quay lại');
+  await openSettings();
+  await chooseOption('Vùng miền', 'Miền Nam');
+  await returnToChildMode();
+  await press('Con biết');
+  await press('Đây là cái chén.');
 
-  expect(screen.getByRole('button', { name: 'I want' })).toBeOnTheScreen();
+  expect(screen.getByText('Đây là cái chén.')).toBeOnTheScreen();
+  expect(speaker.calls.at(-1)).toMatchObject({ text: 'Đây là cái chén.', locale: 'vi-S' });
+});
+
+test('acceptance check 5: with sound off a card highlights in silence, also after a restart', async () => {
+  const services = await renderGrid('I want');
+  await press('Sound on');
+  await press(WATER);
+  expect(queryHighlight('want-water')).toBeOnTheScreen();
+
+  await restartApp(services);
+  await press('I want');
+  await press(WATER);
+
+  expect(getButton('Sound off')).toBeOnTheScreen();
+  expect(services.speaker.getSpokenTexts()).toEqual([]);
+});
+
+test('acceptance check 12: each of 20 quick taps restarts the sentence, and nothing counts them', async () => {
+  const { speaker } = await renderGrid('I want');
+  const textsBeforeTaps = getTexts();
+  const card = getButton(WATER);
+  for (let index = 0; index < 20; index += 1) await holdTouch(card, 160);
+
+  expect(speaker.calls.map(({ type }) => type)).toEqual(Array(20).fill(['stop', 'speak']).flat());
+  expect(getTexts()).toEqual(textsBeforeTaps);
+});
+
+describe('a tap on a card', () => {
+  test('calls the speaker synchronously, before any card renders', async () => {
+    const { speaker } = await renderGrid('I want');
+    const renderCountsAtSpeak = [];
+    speaker.speak = async () => renderCountsAtSpeak.push(mockRenderedCardIds.size);
+    mockRenderedCardIds.clear();
+    fireEvent.press(getButton(WATER));
+
+    expect(renderCountsAtSpeak).toEqual([0]);
+  });
+
+  test('re-renders only that card and the one highlighted before', async () => {
+    await renderGrid('I want');
+    await press(WATER);
+    mockRenderedCardIds.clear();
+    await tapElement(getButton(HELP));
+
+    expect(mockRenderedCardIds).toEqual(new Set(['want-water', 'want-help']));
+  });
+
+  test('highlights it until one second after the latest tap', async () => {
+    await renderGrid('I want');
+    await press(WATER);
+    await advanceTime(600);
+    await press(WATER);
+    await advanceTime(999);
+    expect(queryHighlight('want-water')).toBeOnTheScreen();
+
+    await advanceTime(1);
+    expect(queryHighlight('want-water')).toBeNull();
+  });
+
+  test.each([
+    ['is ignored 149 ms after a tap on the same card', 149, WATER, [WATER]],
+    ['speaks 150 ms after a tap on the same card', 150, WATER, [WATER, WATER]],
+    ['speaks at once after a tap on another card', 0, HELP, [WATER, HELP]],
+  ])('%s', async (_title, intervalMs, secondCardText, expectedTexts) => {
+    const { speaker } = await renderGrid('I want');
+    await press(WATER);
+    await advanceTime(intervalMs);
+    await press(secondCardText);
+
+    expect(speaker.getSpokenTexts()).toEqual(expectedTexts);
+  });
+
+  test('that is held speaks once, on release', async () => {
+    const { speaker } = await renderGrid('I want');
+    startTouch(getButton(WATER));
+    await advanceTime(3000);
+    expect(speaker.getSpokenTexts()).toEqual([]);
+
+    endTouch(getButton(WATER));
+    expect(speaker.getSpokenTexts()).toEqual([WATER]);
+  });
+
+  test('that turns into a scroll speaks nothing', async () => {
+    const { speaker } = await renderGrid('I want');
+    startTouch(getButton(WATER));
+    cancelTouch(getButton(WATER));
+    await advanceTime(1000);
+
+    expect(speaker.getSpokenTexts()).toEqual([]);
+  });
+
+  if (Platform.OS === 'android') {
+    test("does not play the system's touch sound", async () => {
+      const playTouchSound = jest.spyOn(SoundManager, 'playTouchSound');
+      await renderGrid('I want');
+      playTouchSound.mockClear();
+      await tapElement(getButton(WATER));
+
+      expect(playTouchSound).not.toHaveBeenCalled();
+    });
+  }
+});
+
+test('Sound off stops the sentence at once', async () => {
+  const { speaker } = await renderGrid('I want');
+  await press(WATER);
+  fireEvent.press(getButton('Sound on'));
+
+  expect(speaker.calls.at(-1)).toEqual({ type: 'stop' });
+  await advanceTime();
+});
+
+test('a question is followed by its thing card and its purpose card', async () => {
+  await renderGrid('I know');
+  const buttons = within(screen.getByTestId('card-grid')).getAllByRole('button');
+
+  expect(buttons[0]).toHaveTextContent('What do we drink water from?');
+  expect(buttons[1]).toHaveTextContent('This is a cup.');
+  expect(buttons[2]).toHaveTextContent('A cup is for drinking water.');
+});
+
+test('a tap on a question speaks it', async () => {
+  const { speaker } = await renderGrid('I know');
+  await press('What do we drink water from?');
+
+  expect(speaker.getSpokenTexts()).toEqual(['What do we drink water from?']);
+});
+
+test.each([
+  ['I feel', ['Body', 'Mind']],
+  ['I see', ['Things', 'Colours', 'Seeing', 'Hearing']],
+])('"%s" has the sub-tabs %j, and opens on the first', async (partTitle, expectedTitles) => {
+  await renderGrid(partTitle);
+  const tabs = within(screen.getByLabelText(partTitle)).getAllByRole('tab');
+
+  expect(tabs.map(({ props }) => props.accessibilityLabel)).toEqual(expectedTitles);
+  expect(tabs[0]).toBeSelected();
+});
+
+test('a sub-tab replaces the cards with its own', async () => {
+  await renderGrid('I feel');
+  await press('Mind', 'tab');
+
+  expect(getButton('I feel happy.')).toBeOnTheScreen();
+  expect(screen.queryByText('It hurts here.')).toBeNull();
+});
+
+test.each([
+  ['shows for 13 cards of two topics', { 'want-basics': 12, 'want-meals': 1 }, 1],
+  ['is absent for 12 cards of two topics', { 'want-basics': 11, 'want-meals': 1 }, 0],
+  ['is absent for 13 cards of one topic', { 'want-meals': 13 }, 0],
+])('the topic bar %s', async (_title, cardCountsByTopicId, expectedBarCount) => {
+  const setCards = Object.entries(cardCountsByTopicId).flatMap(([topicId, cardCount]) =>
+    cards.filter((card) => card.topicId === topicId).slice(0, cardCount),
+  );
+  const cardIds = setCards.map(({ id }) => id);
+  await renderAppWithSettings({ activeSetId: 'a' }, [createSetRecord('a', 'Lesson', cardIds)]);
+  await press('I want');
+
+  expect(screen.queryAllByLabelText('Topics')).toHaveLength(expectedBarCount);
+});
+
+test.each([
+  ['the second half of a double tap on a tile speaks nothing', 0, { pageX: 105, pageY: 305 }, []],
+  ['a quick tap away from the tile speaks', 0, { pageX: 280, pageY: 300 }, [WATER]],
+  ['a later tap where the tile was speaks', 500, { pageX: 100, pageY: 300 }, [WATER]],
+])('%s', async (_title, intervalMs, secondPoint, expectedTexts) => {
+  const { speaker } = await renderApp();
+  // The previous test's touch must not count as the first half.
+  await advanceTime(1000);
+  await tapElement(getButton('I want'), { pageX: 100, pageY: 300 });
+  await advanceTime(intervalMs);
+  await tapElement(getButton(WATER), secondPoint);
+
+  expect(speaker.getSpokenTexts()).toEqual(expectedTexts);
+});
+
+test('two presses on a tile open one grid', async () => {
+  await renderApp();
+  const tile = getButton('I want');
+  fireEvent.press(tile);
+  fireEvent.press(tile);
+  await advanceTime();
+
+  expect(screen.getAllByTestId('card-grid', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -1,0 +1,242 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { redirectSystemPath } from '@/app/+native-intent';
+import { createFakeServices } from '../fakes/services';
+import {
+  advanceTime,
+  changeAppState,
+  openAdultMenu,
+  press,
+  renderApp,
+  restartApp,
+} from '../support/app';
+import { openSettings, renderAppWithSettings } from '../support/settings';
+
+const FIVE_MINUTES_MS = 5 * 60 * 1000;
+const DIGIT_WORDS = {
+  en: ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'],
+  vi: ['một', 'hai', 'ba', 'bốn', 'năm', 'sáu', 'bảy', 'tám', 'chín'],
+};
+
+const getGear = () => screen.getByRole('button', { name: 'For adults' });
+const queryAdultMenu = () =>
+  screen.queryByText(/^(Return to child mode|Về màn hình của bé)$/, {
+    includeHiddenElements: true,
+  });
+
+function expectLockedHome() {
+  expect(screen.getByRole('button', { name: 'I want' })).toBeOnTheScreen();
+  expect(queryAdultMenu()).toBeNull();
+}
+
+async function fireGearAction() {
+  fireEvent(getGear(), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+  await advanceTime();
+}
+
+async function stayInBackground(durationMs) {
+  await changeAppState('background');
+  await advanceTime(durationMs);
+  await changeAppState('active');
+  await advanceTime();
+}
+
+test('a hold of three seconds on the gear opens the Adult menu', async () => {
+  await renderApp();
+  expect(getByGestureTestId('adult-gate').config.minDurationMs).toBe(3000);
+
+  await openAdultMenu();
+  expect(screen.getByRole('heading', { name: 'For adults' })).toBeOnTheScreen();
+});
+
+test('the gear offers a named accessibility action, which opens the Adult menu', async () => {
+  await renderApp();
+  expect(getGear()).toHaveProp('accessibilityActions', [
+    { name: 'longpress', label: 'Open the adult menu' },
+  ]);
+
+  await fireGearAction();
+  expect(queryAdultMenu()).toBeOnTheScreen();
+});
+
+test('Return to child mode shows Home, with no screen to go back to', async () => {
+  await renderApp();
+  await openAdultMenu();
+  await press('Sets');
+  await press('Return to child mode');
+
+  expectLockedHome();
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('the gate opens on the Adult menu, not on the screen of the previous visit', async () => {
+  await renderApp();
+  await openAdultMenu();
+  await press('Sets');
+  await press('Return to child mode');
+  await openAdultMenu();
+
+  expect(screen).toHavePathname('/adult');
+});
+
+test('a relaunch locks the gate', async () => {
+  const services = await renderApp();
+  await openSettings();
+  await restartApp(services);
+
+  expectLockedHome();
+});
+
+test('five minutes in the background lock the gate', async () => {
+  await renderApp();
+  await openSettings();
+  await stayInBackground(FIVE_MINUTES_MS);
+
+  expectLockedHome();
+});
+
+test('five minutes in the background lock the gate over an unsaved set', async () => {
+  await renderApp();
+  await openAdultMenu();
+  await press('Sets');
+  await press('New set');
+  await press('Add these four cards');
+  await stayInBackground(FIVE_MINUTES_MS);
+
+  expectLockedHome();
+});
+
+test('shorter stays in the background keep the adult screen, and do not add up', async () => {
+  await renderApp();
+  await openSettings();
+  await stayInBackground(FIVE_MINUTES_MS - 1);
+  await stayInBackground(FIVE_MINUTES_MS - 1);
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+describe('links', () => {
+  test('every system link is redirected to Home', () => {
+    const link = { path: 'app.liulo.cards://adult/settings', initial: false };
+
+    expect(redirectSystemPath(link)).toBe('/');
+  });
+
+  test.each(['/adult', '/adult/cards/want-water', '/part/unknown', '/unknown'])(
+    'a launch at %s shows Home',
+    async (initialUrl) => {
+      await renderApp(createFakeServices(), initialUrl);
+
+      expectLockedHome();
+    },
+  );
+
+  test('navigating to an adult route from child mode stays on Home', async () => {
+    await renderApp();
+    act(() => router.navigate('/adult'));
+    await advanceTime();
+
+    expectLockedHome();
+  });
+});
+
+describe('the stronger gate', () => {
+  function getExpectedDigits(language = 'en') {
+    const words = screen.getByTestId('gate-words').props.children.split(', ');
+    return words.map((word) => DIGIT_WORDS[language].indexOf(word) + 1);
+  }
+
+  async function enterDigits(digits) {
+    for (const digit of digits) await press(String(digit));
+  }
+
+  test.each(['en', 'vi'])(
+    'opens for the three digits that it spells out in "%s"',
+    async (language) => {
+      await renderAppWithSettings({ gateChallenge: true, language });
+      await openAdultMenu();
+      const digits = getExpectedDigits(language);
+      expect(digits).toHaveLength(3);
+      expect(queryAdultMenu()).toBeNull();
+
+      await enterDigits(digits);
+      expect(queryAdultMenu()).toBeOnTheScreen();
+    },
+  );
+
+  test('stays closed for the digits in another order, and allows another try', async () => {
+    await renderAppWithSettings({ gateChallenge: true });
+    await openAdultMenu();
+    await enterDigits(getExpectedDigits().reverse());
+    expect(screen.getByText('Not those. Here are three new numbers.')).toBeOnTheScreen();
+    expect(queryAdultMenu()).toBeNull();
+
+    await enterDigits(getExpectedDigits());
+    expect(queryAdultMenu()).toBeOnTheScreen();
+  });
+
+  test('also follows the accessibility action', async () => {
+    await renderAppWithSettings({ gateChallenge: true });
+    await fireGearAction();
+
+    expect(screen.getByText('Tap these three numbers in order.')).toBeOnTheScreen();
+  });
+
+  // Unlike View, React Native's Text does not translate aria-live.
+  test('has its prompt in a native live region, so that TalkBack announces a retry', async () => {
+    await renderAppWithSettings({ gateChallenge: true });
+    await openAdultMenu();
+
+    expect(screen.getByText(/^Tap these/)).toHaveProp('accessibilityLiveRegion', 'polite');
+  });
+
+  test('Cancel returns to Home', async () => {
+    await renderAppWithSettings({ gateChallenge: true });
+    await openAdultMenu();
+    await press('Cancel');
+
+    expect(screen.queryByText('Tap these three numbers in order.')).toBeNull();
+    expectLockedHome();
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe("Android's Back", () => {
+    async function pressHardwareBack() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime();
+    }
+
+    beforeEach(() => jest.spyOn(BackHandler, 'exitApp').mockClear());
+
+    test('goes from a grid to Home, and there keeps the app open', async () => {
+      await renderApp();
+      await press('I want');
+      await pressHardwareBack();
+      await pressHardwareBack();
+
+      expectLockedHome();
+      expect(BackHandler.exitApp).not.toHaveBeenCalled();
+    });
+
+    test('goes from Settings to the Adult menu', async () => {
+      await renderApp();
+      await openSettings();
+      await pressHardwareBack();
+
+      expect(screen).toHavePathname('/adult');
+    });
+
+    test('goes from the Adult menu to Home, and never back in', async () => {
+      await renderApp();
+      await openAdultMenu();
+      await pressHardwareBack();
+      await pressHardwareBack();
+
+      expectLockedHome();
+      expect(BackHandler.exitApp).not.toHaveBeenCalled();
+    });
+  });
+}
