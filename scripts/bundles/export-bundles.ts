@@ -16,7 +16,7 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 export interface Bundle {
   filePath: string;
   byteCount: number;
-  /** Relative to the project directory, with forward slashes. */
+  /** Relative to the project directory, with forward slashes. Source maps omit JSON modules. */
   sourcePaths: string[];
 }
 

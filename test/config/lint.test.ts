@@ -31,6 +31,7 @@ const VIOLATIONS = [
   [PLAYBACK, "import '@/lib/device/speaker';", LAYER_RULE],
   ['index.ts', "import '@/dev/services/speaker';", LAYER_RULE],
   [COMPONENT, "import '@/test/fakes/speaker';", LAYER_RULE],
+  [STORE, "import '@/test/fixtures/required-cards.json';", LAYER_RULE],
   ['scripts/build-icons.ts', "import '../e2e/support/app';", LAYER_RULE],
   [COMPONENT, "import 'expo-speech';", IMPORT_RULE],
   [STORE, "import 'expo-file-system/legacy';", IMPORT_RULE],
