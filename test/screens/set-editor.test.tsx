@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createSetRecord } from '../fakes/records';
 import { advanceTime, changeAppState, press, typeText } from '../support/app';
 import { getButton, getStoredRecords, renderAdultRoute } from '../support/cards-and-sets';
@@ -103,8 +103,11 @@ describe('Save', () => {
     const services = await renderNewSetEditor();
     await fillForm('Monday');
     const saveButton = getButton('Save');
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    // One batch, so that the second tap arrives before the button is disabled.
+    act(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
     await advanceTime();
 
     expect(getStoredRecords(services, 'set')).toHaveLength(1);
