@@ -47,6 +47,21 @@ function getRealKey(key: string): string {
   return key.startsWith(TEMPORARY_KEY_PREFIX) ? key.slice(TEMPORARY_KEY_PREFIX.length) : key;
 }
 
+/** Copies the recovery copy's `value` to the absent real `key`. On failure, `key` stays absent. */
+export async function promoteRecoveryCopy(
+  keyValueStore: KeyValueStore,
+  key: string,
+  value: string,
+) {
+  try {
+    await keyValueStore.setItem(key, value);
+  } catch (error) {
+    // iOS keeps a failed write in memory, where a later save would take it for a stored value.
+    await keyValueStore.removeItem(key).catch(ignoreError);
+    throw error;
+  }
+}
+
 /** Loads every readable record. Never rejects, and never changes or removes an existing value. */
 export async function loadRecords(keyValueStore: KeyValueStore): Promise<LoadedRecords> {
   const records: LoadedRecords = { photos: {}, recordings: {}, sets: {}, hasUnreadableData: false };
@@ -70,7 +85,7 @@ export async function loadRecords(keyValueStore: KeyValueStore): Promise<LoadedR
       continue;
     }
     addRecord(records, record);
-    if (isRecoveryCopy) await keyValueStore.setItem(realKey, value).catch(ignoreError);
+    if (isRecoveryCopy) await promoteRecoveryCopy(keyValueStore, realKey, value).catch(ignoreError);
   }
   return records;
 }

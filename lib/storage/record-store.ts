@@ -1,6 +1,6 @@
 import { ignoreError } from '@/lib/ignore-error';
 import type { Services } from '@/lib/services/types';
-import { loadRecords } from './load-records';
+import { loadRecords, promoteRecoveryCopy } from './load-records';
 import { createOperationQueue } from './operation-queue';
 import {
   ARCHIVE_KEY_PREFIX,
@@ -16,8 +16,8 @@ import type { Settings } from './schemas';
 interface StoredEntry {
   value: string | null;
   record: StoredRecord | null;
-  /** An earlier save was interrupted, so the temporary key may hold the only copy on disk. */
-  hasRecoveryCopy: boolean;
+  /** The real key is absent, and `value` is from the temporary key of an interrupted save. */
+  isRecoveryCopy: boolean;
 }
 
 export type RecordStore = ReturnType<typeof createRecordStore>;
@@ -30,10 +30,11 @@ export function createRecordStore({ keyValueStore, mediaStore, system }: Service
   async function readEntry(key: string): Promise<StoredEntry> {
     const temporaryKey = TEMPORARY_KEY_PREFIX + key;
     const values = new Map(await keyValueStore.getItems([key, temporaryKey]));
-    const recoveryValue = values.get(temporaryKey) ?? null;
-    const hasRecoveryCopy = recoveryValue !== null && parseRecord(key, recoveryValue) !== null;
-    const value = values.get(key) ?? (hasRecoveryCopy ? recoveryValue : null);
-    return { value, record: value === null ? null : parseRecord(key, value), hasRecoveryCopy };
+    const realValue = values.get(key) ?? null;
+    const value = realValue ?? values.get(temporaryKey) ?? null;
+    const record = value === null ? null : parseRecord(key, value);
+    const isRecoveryCopy = realValue === null && record !== null;
+    return { value: isRecoveryCopy ? value : realValue, record, isRecoveryCopy };
   }
 
   async function deleteRecordFile(record: StoredRecord | null): Promise<void> {
@@ -57,8 +58,8 @@ export function createRecordStore({ keyValueStore, mediaStore, system }: Service
     if (previous.record === null) {
       const archiveKey = `${ARCHIVE_KEY_PREFIX}${key}:${system.createUuid()}`;
       await keyValueStore.setItem(archiveKey, previous.value);
-    } else if (previous.hasRecoveryCopy) {
-      await keyValueStore.setItem(key, previous.value);
+    } else if (previous.isRecoveryCopy) {
+      await promoteRecoveryCopy(keyValueStore, key, previous.value);
     }
   }
 
@@ -93,6 +94,20 @@ export function createRecordStore({ keyValueStore, mediaStore, system }: Service
     await deleteRecordFile(previous.record).catch(ignoreError);
   }
 
+  async function removeKeys(key: string, previous: StoredEntry): Promise<void> {
+    try {
+      await keyValueStore.removeItem(TEMPORARY_KEY_PREFIX + key);
+      await keyValueStore.removeItem(key);
+    } catch (error) {
+      // iOS keeps a failed removal in memory too, where a retry would succeed without reaching the
+      // disk. Only a set is restored: the file of a photo or recording is already gone.
+      if (previous.value !== null && previous.record?.type === 'set') {
+        await keyValueStore.setItem(key, previous.value).catch(ignoreError);
+      }
+      throw error;
+    }
+  }
+
   return {
     loadRecords: () => enqueue(() => loadRecords(keyValueStore)),
 
@@ -115,11 +130,11 @@ export function createRecordStore({ keyValueStore, mediaStore, system }: Service
     deleteRecord: (record: StoredRecord) =>
       enqueue(async () => {
         const key = getRecordKey(record);
-        const storedFilePath = getRecordFilePath((await readEntry(key)).record);
+        const previous = await readEntry(key);
+        const storedFilePath = getRecordFilePath(previous.record);
         if (storedFilePath !== null && storedFilePath !== getRecordFilePath(record)) return;
         await deleteRecordFile(record);
-        await keyValueStore.removeItem(TEMPORARY_KEY_PREFIX + key);
-        await keyValueStore.removeItem(key);
+        await removeKeys(key, previous);
       }),
   };
 }

@@ -96,7 +96,9 @@ describe.each(PLATFORMS)('on %s storage', (platform) => {
     const recoveredApp = await restartWithFault(app, { type: 'full-disk', stepIndex: 0 });
 
     app.injector.isDiskFull = false;
-    app.mediaStore.isFull = true;
+    const { setItem } = app.keyValueStore;
+    app.keyValueStore.setItem = (itemKey, itemValue) =>
+      itemKey === key ? setItem(itemKey, itemValue) : Promise.reject(new Error('No space left'));
     await recoveredApp.recordCard('want-water', 2000);
 
     expect(takeSnapshot(await restartWithFault(recoveredApp))[key]).toBe(1000);

@@ -199,6 +199,15 @@ describe('the temporary key', () => {
     expect(app.keyValueStore.disk.get('set:b')).toBe(value);
   });
 
+  test('loads on a full disk, and its failed copy does not pass for a stored value', async () => {
+    const services = createServices({ 'temporary:set:b': serializeRecord(newSet) });
+    services.keyValueStore.failsWrites = true;
+    const app = await launchStore(services);
+
+    expect(app.getRecords().sets.b).toEqual(newSet.data);
+    expect(await app.keyValueStore.listKeys()).not.toContain('set:b');
+  });
+
   test('is ignored when its value is damaged', async () => {
     const app = await launchStore(createServices({ 'temporary:set:b': '{"version":1,' }));
 
