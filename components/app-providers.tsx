@@ -17,7 +17,7 @@ function AppShell({ children }: { children: ReactNode }) {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <ThemeScope className="flex-1">{children}</ThemeScope>
+      <ThemeScope className="flex-1 bg-screen">{children}</ThemeScope>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
     </GestureHandlerRootView>
   );

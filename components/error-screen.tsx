@@ -6,6 +6,7 @@ import { SoundToggle } from '@/components/child/sound-toggle';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SafeArea } from '@/components/ui/safe-area';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { adultModeLocked } from '@/lib/store/slices/session';
 
@@ -13,6 +14,7 @@ import { adultModeLocked } from '@/lib/store/slices/session';
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  useAndroidBack();
 
   function returnHome() {
     dispatch(adultModeLocked());

@@ -44,3 +44,15 @@ test('a new set is still active after a reload', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'I see' })).toBeDisabled();
   await expect(getButton(page, 'I feel')).toBeEnabled();
 });
+
+test('a duplicate scrolls into view at the end of a long list', async ({ page }) => {
+  const sets = Array.from({ length: 30 }, (_, index) =>
+    createSet(`set-${index}`, `Lesson ${index + 1}`, ['want-water'], index),
+  );
+  await openApp(page, { sets });
+  await openAdultScreen(page, 'Sets');
+  await getButton(page, 'Actions for Lesson 1').click();
+  await getButton(page, 'Duplicate').click();
+
+  await expect(page.getByRole('radio', { name: 'Lesson 1 (copy)' })).toBeInViewport();
+});

@@ -1,8 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Banner, type BannerAction } from '@/components/ui/banner';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { ignoreError } from '@/lib/ignore-error';
 import { useServices } from '@/lib/services/context';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
@@ -11,6 +11,8 @@ import { noticeChanged, type NoticeId } from '@/lib/store/slices/session';
 import { settingsSaveEnded } from '@/lib/store/slices/settings';
 import { MAX_SET_COUNT } from '@/lib/store/thunks/sets';
 import { updateSettings } from '@/lib/store/thunks/settings';
+
+const INFORMATION_NOTICE_IDS: NoticeId[] = ['soundOff', 'recordingNotStarted'];
 
 export function useVoiceHelpAction(): BannerAction {
   const { t } = useTranslation();
@@ -27,7 +29,7 @@ function Notice({ noticeId }: { noticeId: NoticeId }) {
   const title = t(`notices.${noticeId}.title`);
   const body = t(`notices.${noticeId}.body`, { maxSetCount: MAX_SET_COUNT });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body]);
+  useAnnouncement(`${title}. ${body}`);
 
   const openSettings = {
     label: t('notices.openSettings'),
@@ -51,7 +53,7 @@ function Notice({ noticeId }: { noticeId: NoticeId }) {
       <Banner
         title={title}
         body={body}
-        isError={noticeId !== 'soundOff'}
+        isError={!INFORMATION_NOTICE_IDS.includes(noticeId)}
         action={actions[noticeId]}
         onClose={() => dispatch(closeAction)}
       />

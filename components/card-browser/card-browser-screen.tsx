@@ -60,7 +60,7 @@ export function CardBrowserScreen() {
             <SearchInput query={query} onChange={setQuery} />
             <FilterChips filters={filters} onChange={setFilters} />
             {cards.length > 0 && (
-              <Text aria-live="polite" className="px-1 text-sm text-muted-foreground">
+              <Text accessibilityLiveRegion="polite" className="px-1 text-sm text-muted-foreground">
                 {t('common.cardCount', { count: cards.length })}
               </Text>
             )}

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector, useLocale } from '@/lib/store/hooks';
 import { selectIsRecorderBusy, selectPhoto } from '@/lib/store/selectors';
 import { deleteMedia } from '@/lib/store/thunks/media';
 import { replacePhoto, type PhotoSource } from '@/lib/store/thunks/photos';
-import { playCard } from '@/lib/store/thunks/playback';
+import { playCard, stopPlayback } from '@/lib/store/thunks/playback';
 import { PreviewDialog } from './preview-dialog';
 
 const MAX_PICTURE_SIDE = 280;
@@ -38,6 +38,11 @@ export function PicturePanel({ card }: { card: Card }) {
   async function pickFrom(source: PhotoSource) {
     setStep('picking');
     await dispatch(replacePhoto(card.id, source));
+    setStep(null);
+  }
+
+  function closePreview() {
+    dispatch(stopPlayback());
     setStep(null);
   }
 
@@ -99,7 +104,7 @@ export function PicturePanel({ card }: { card: Card }) {
           />
         </View>
       )}
-      {step === 'preview' && <PreviewDialog card={card} onClose={() => setStep(null)} />}
+      {step === 'preview' && <PreviewDialog card={card} onClose={closePreview} />}
       {step === 'reset' && photo && (
         <ConfirmationDialog
           title={t('editor.resetTitle')}

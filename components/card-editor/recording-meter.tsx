@@ -30,7 +30,7 @@ export function RecordingMeter() {
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-      <Text aria-live="polite" className="font-semibold text-sm text-destructive">
+      <Text accessibilityLiveRegion="polite" className="font-semibold text-sm text-destructive">
         {t('editor.recording')}
       </Text>
       <View role="img" aria-label={t('editor.level')} className="h-6 flex-row items-center gap-0.5">

@@ -13,8 +13,6 @@ interface ChildPressableProps extends Omit<PressableProps, 'children' | 'onPress
   children: ReactNode;
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
-
 /** Every child-mode control: it selects on release, or after a hold when the setting asks for one. */
 export function ChildPressable(props: ChildPressableProps) {
   const { onSelect, holdMs: holdOverrideMs, opensScreen = false, children, ...rest } = props;
@@ -45,28 +43,23 @@ export function ChildPressable(props: ChildPressableProps) {
   }
 
   function handlePress(event?: GestureResponderEvent) {
-    const isIgnored = ignoresRelease.current;
+    // A click from TalkBack, a switch or a keyboard has no position, and needs no hold.
+    const isIgnored = ignoresRelease.current && event?.nativeEvent.pageX !== undefined;
     ignoresRelease.current = false;
     if (isIgnored) return;
     if (opensScreen && event) recordOpeningTouch(event);
     onSelect();
   }
 
-  // Assistive technology selects without holding.
-  const accessibilityProps = holdMs > 0 &&
-    !rest.disabled && {
-      accessibilityActions: ACCESSIBILITY_ACTIONS,
-      onAccessibilityAction: onSelect,
-      onAccessibilityTap: onSelect,
-    };
-
   return (
     <Pressable
       role="button"
+      android_disableSound
       onPressIn={handlePressIn}
       onPressOut={holdMs > 0 ? endHold : undefined}
       onPress={handlePress}
-      {...accessibilityProps}
+      // Without this, VoiceOver and Switch Control simulate a touch, which is too short for a hold.
+      onAccessibilityTap={rest.disabled ? undefined : onSelect}
       {...rest}
     >
       {children}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { mergeClasses } from '@/lib/theme/class-names';
 
 const DIGIT_COUNT = 3;
@@ -26,6 +27,8 @@ export function GateChallenge({ onPass, onClose }: { onPass: () => void; onClose
   const [enteredDigits, setEnteredDigits] = useState<number[]>([]);
   const [isRetry, setIsRetry] = useState(false);
   const digitWords = t('gate.digitWords').split(' ');
+  const challenge = expectedDigits.map((digit) => digitWords[digit]).join(', ');
+  useAnnouncement(isRetry ? `${t('gate.retry')} ${challenge}` : undefined);
 
   function enterDigit(digit: number) {
     const digits = [...enteredDigits, digit];
@@ -42,11 +45,9 @@ export function GateChallenge({ onPass, onClose }: { onPass: () => void; onClose
 
   return (
     <Dialog title={t('menu.title')} onClose={onClose}>
-      <Text aria-live="polite" className="text-muted-foreground">
-        {t(isRetry ? 'gate.retry' : 'gate.challenge')}
-      </Text>
+      <Text className="text-muted-foreground">{t(isRetry ? 'gate.retry' : 'gate.challenge')}</Text>
       <Text testID="gate-words" className="text-center font-bold text-2xl text-primary">
-        {expectedDigits.map((digit) => digitWords[digit]).join(', ')}
+        {challenge}
       </Text>
       <View className="flex-row justify-center gap-3">
         {expectedDigits.map((digit, index) => (

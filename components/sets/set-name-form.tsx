@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { createSetNameSchema, type SetNameError } from '@/lib/sets/set-name';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectSets } from '@/lib/store/selectors';
@@ -32,6 +33,8 @@ export function SetNameField({ control, ...props }: TextInputProps & { control: 
   const error = fieldState.isDirty
     ? (fieldState.error?.message as SetNameError | undefined)
     : undefined;
+  const errorMessage = error && t(`setEditor.${error}`);
+  useAnnouncement(errorMessage);
 
   return (
     <View className="gap-1.5">
@@ -46,8 +49,8 @@ export function SetNameField({ control, ...props }: TextInputProps & { control: 
         {...props}
       />
       {error && (
-        <Text role="alert" aria-live="polite" className="px-1 text-sm text-destructive">
-          {t(`setEditor.${error}`)}
+        <Text role="alert" className="px-1 text-sm text-destructive">
+          {errorMessage}
         </Text>
       )}
     </View>

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ADULT_LIST_PROPS, AdultScreen } from '@/components/adult/adult-screen';
@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Panel, PanelSegment } from '@/components/ui/panel';
+import type { CardSet } from '@/lib/storage/schemas';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { selectSet, selectSets } from '@/lib/store/selectors';
 import { checkSetLimit } from '@/lib/store/thunks/sets';
@@ -22,6 +23,14 @@ export function SetsScreen() {
   const sets = useAppSelector(selectSets);
   const [menuSetId, setMenuSetId] = useState<string | null>(null);
   const menuSet = useAppSelector((state) => selectSet(state, menuSetId));
+  const listRef = useRef<FlashListRef<CardSet>>(null);
+  const previousSetCount = useRef(sets.length);
+
+  // A new set is the last row, which may be out of view.
+  useEffect(() => {
+    if (sets.length > previousSetCount.current) listRef.current?.scrollToEnd({ animated: true });
+    previousSetCount.current = sets.length;
+  }, [sets.length]);
 
   const footer = (
     <ButtonRow>
@@ -39,6 +48,7 @@ export function SetsScreen() {
     <AdultScreen title={t('sets.title')} footer={footer}>
       <FlashList
         {...ADULT_LIST_PROPS}
+        ref={listRef}
         data={sets}
         keyExtractor={(set) => set.id}
         renderItem={({ item, index }) => (

@@ -40,7 +40,7 @@ export function SpeechRateSlider() {
           onPress={() => changeRate(Math.max(SPEECH_RATE.min, rate - SPEECH_RATE.step))}
         />
         <Slider
-          aria-label={t('settings.speechRate')}
+          accessibilityLabel={t('settings.speechRate')}
           aria-valuemin={SPEECH_RATE.min * 100}
           aria-valuemax={SPEECH_RATE.max * 100}
           aria-valuenow={Math.round(rate * 100)}

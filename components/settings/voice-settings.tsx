@@ -53,7 +53,10 @@ export function VoiceSettings() {
         selectedValue={findChosenVoiceId(voiceList, voiceIds, locale) ?? AUTOMATIC_VALUE}
         onChange={chooseVoice}
       />
-      <Text aria-live="polite" className="-mt-2 px-4 pb-4 text-sm text-muted-foreground">
+      <Text
+        accessibilityLiveRegion="polite"
+        className="-mt-2 px-4 pb-4 text-sm text-muted-foreground"
+      >
         {t(`settings.voiceStatus.${voiceStatus}`)}
       </Text>
       <Divider />

@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             className={mergeClasses(
-              'min-h-12 min-w-[33%] grow items-center justify-center rounded-xl px-1 active:opacity-70',
+              'min-h-12 min-w-[30%] grow items-center justify-center rounded-xl px-1 active:opacity-70',
               isSelected ? 'bg-primary' : 'bg-transparent',
             )}
             onPress={() => onChange(value)}

@@ -38,12 +38,12 @@ function seedStorage(values) {
   for (const [key, value] of Object.entries(values)) localStorage.setItem(key, value);
 }
 
-export function serializeRecord(data) {
+function serializeRecord(data) {
   return JSON.stringify({ version: 1, data });
 }
 
 export function createSet(id, name, cardIds, index = 0) {
-  const createdAt = new Date(Date.UTC(2027, 0, 1, 0, index)).toISOString();
+  const createdAt = new Date(Date.UTC(2025, 0, 1, 0, index)).toISOString();
   return { id, name, cardIds, createdAt, updatedAt: createdAt };
 }
 

@@ -16,13 +16,17 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const TONE_BEFORE_FINAL_VOWEL = /([\u0300\u0301\u0303\u0309\u0323])([aey]) /g;
 
 function createSearchText(text: string): SearchText {
-  const withMarks = ` ${text} `
+  const decomposed = ` ${text} `
     .toLowerCase()
     .normalize('NFD')
     .replace(APOSTROPHES, '')
     .replace(SEPARATORS, ' ')
     .replace(TONE_BEFORE_FINAL_VOWEL, '$2$1 ');
-  return { withMarks, withoutMarks: withMarks.replace(COMBINING_MARKS, '').replace(/đ/g, 'd') };
+  return {
+    // Composed, or "do" would be an exact prefix of "dòng".
+    withMarks: decomposed.normalize('NFC'),
+    withoutMarks: decomposed.replace(COMBINING_MARKS, '').replace(/đ/g, 'd'),
+  };
 }
 
 function splitTerms(text: string): string[] {
@@ -56,18 +60,23 @@ export function createCardSearch(cards: readonly Card[], language: Language): Ca
     const query = createSearchText(queryText);
     if (query.withoutMarks.trim() === '') return cards;
 
-    const matchesAnywhere = createMatcher(query, 'withoutMarks');
+    const matchesWordStarts = createMatcher(query, 'withoutMarks', ' ');
+    const matchingEntries = entries.filter(({ text }) => matchesWordStarts(text));
+    // Matching inside words is a last resort: "ear" would otherwise find every "hear".
+    if (matchingEntries.length === 0) {
+      const matchesAnywhere = createMatcher(query, 'withoutMarks');
+      return entries.filter(({ text }) => matchesAnywhere(text)).map(({ card }) => card);
+    }
+
     // Best first: whole words and word starts with the typed marks, then the same without marks.
     const ranks = [
       createMatcher(query, 'withMarks', ' ', ' '),
       createMatcher(query, 'withMarks', ' '),
       createMatcher(query, 'withoutMarks', ' ', ' '),
-      createMatcher(query, 'withoutMarks', ' '),
-      matchesAnywhere,
+      matchesWordStarts,
     ].map((matches) => ({ matches, cards: [] as Card[] }));
-
-    for (const { card, text } of entries) {
-      if (matchesAnywhere(text)) ranks.find((rank) => rank.matches(text))?.cards.push(card);
+    for (const { card, text } of matchingEntries) {
+      ranks.find((rank) => rank.matches(text))?.cards.push(card);
     }
     return ranks.flatMap((rank) => rank.cards);
   };

@@ -6,12 +6,14 @@ export const MAX_RECORDING_MS = 15000;
 const MIN_RECORDING_MS = 300;
 // Android writes no valid file for a recording that is stopped this soon.
 const MIN_VALID_FILE_MS = 1000;
+// A permission prompt can report its result shortly before the app is active again.
+const FOREGROUND_TIMEOUT_MS = 2000;
 
 export type RecordingPhase = 'idle' | 'starting' | 'recording' | 'saving';
 
 export type RecordingResult =
   | { status: 'recorded'; uri: string; durationMs: number }
-  | { status: 'cancelled' | 'denied' | 'too-short' | 'failed' };
+  | { status: 'cancelled' | 'denied' | 'not-started' | 'too-short' | 'failed' };
 
 export type RecordingSession = ReturnType<typeof createRecordingSession>;
 
@@ -22,6 +24,8 @@ export function createRecordingSession(
 ) {
   let hasPermission = false;
   let endReason: 'stopped' | 'cancelled' | null = null;
+  let isForeground = Promise.resolve(true);
+  let resolveForeground = () => {};
   let resolveEnd = () => {};
   const endRequest = new Promise<void>((resolve) => (resolveEnd = resolve));
 
@@ -50,7 +54,11 @@ export function createRecordingSession(
     onPhaseChange('starting');
     hasPermission = await recorder.requestPermission();
     if (!hasPermission) return { status: 'denied' };
-    if (endReason) return { status: endReason === 'cancelled' ? 'cancelled' : 'too-short' };
+    if (!endReason && !(await withTimeout(isForeground, FOREGROUND_TIMEOUT_MS, false))) {
+      requestEnd('cancelled');
+    }
+    // Answering the permission prompt means letting go of a held Record button.
+    if (endReason) return { status: endReason === 'cancelled' ? 'cancelled' : 'not-started' };
 
     await recorder.startRecording(MAX_RECORDING_MS, () => requestEnd('stopped'));
     const startedAt = Date.now();
@@ -74,6 +82,8 @@ export function createRecordingSession(
     /** The permission prompt also takes the app out of the foreground, and must not end it. */
     stopForBackground() {
       if (hasPermission) requestEnd('stopped');
+      else isForeground = new Promise((resolve) => (resolveForeground = () => resolve(true)));
     },
+    resumeForForeground: () => resolveForeground(),
   };
 }

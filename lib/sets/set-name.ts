@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MAX_SET_NAME_LENGTH = 40;
+const MAX_SET_NAME_LENGTH = 40;
 
 function normalizeName(name: string): string {
   return name.trim().normalize('NFC');

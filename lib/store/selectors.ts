@@ -27,7 +27,8 @@ export function selectRecording(state: RootState, cardId: string): CardRecording
 }
 
 export function selectSet(state: RootState, setId: string | null): CardSet | undefined {
-  return setId === null ? undefined : state.records.sets[setId];
+  const { sets } = state.records;
+  return setId !== null && Object.hasOwn(sets, setId) ? sets[setId] : undefined;
 }
 
 /** Undefined also for a stored id whose set is gone: the two keys never change together. */

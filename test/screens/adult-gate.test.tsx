@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { createFakeServices } from '../fakes/services';
@@ -184,12 +184,14 @@ describe('the stronger gate', () => {
     expect(screen.getByText('Tap these three numbers in order.')).toBeOnTheScreen();
   });
 
-  // Unlike View, React Native's Text does not translate aria-live.
-  test('has its prompt in a native live region, so that TalkBack announces a retry', async () => {
+  test('announces a retry to the screen reader', async () => {
     await renderAppWithSettings({ gateChallenge: true });
     await openAdultMenu();
+    await enterDigits(getExpectedDigits().reverse());
 
-    expect(screen.getByText(/^Tap these/)).toHaveProp('accessibilityLiveRegion', 'polite');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      `Not those. Here are three new numbers. ${screen.getByTestId('gate-words').props.children}`,
+    );
   });
 
   test('Cancel returns to Home', async () => {

@@ -7,7 +7,7 @@ import { startRecording, stopRecording } from '@/lib/store/thunks/recordings';
 import { updateSettings } from '@/lib/store/thunks/settings';
 import { createFakeServices } from '../fakes/services';
 
-export const LOCALE_SETTINGS = {
+const LOCALE_SETTINGS = {
   en: { language: 'en' },
   'vi-N': { language: 'vi', dialect: 'north' },
   'vi-S': { language: 'vi', dialect: 'south' },

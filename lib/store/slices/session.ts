@@ -11,6 +11,7 @@ export type NoticeId =
   | 'libraryDenied'
   | 'pickerUnavailable'
   | 'photoUnreadable'
+  | 'recordingNotStarted'
   | 'recordingTooShort'
   | 'recordingFailed'
   | 'soundOff'

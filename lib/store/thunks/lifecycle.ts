@@ -32,7 +32,8 @@ export function enterBackground(): AppThunk {
 }
 
 export function enterForeground(): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { activeRecording }) => {
+    activeRecording.current?.session.resumeForForeground();
     const { backgroundedAt } = getState().session;
     if (backgroundedAt === null) return;
     if (Date.now() - backgroundedAt >= ADULT_LOCK_TIMEOUT_MS) dispatch(adultModeLocked());

@@ -26,6 +26,9 @@ function saveResult(
       case 'denied':
         dispatch(noticeChanged('microphoneDenied'));
         return false;
+      case 'not-started':
+        dispatch(noticeChanged('recordingNotStarted'));
+        return false;
       case 'too-short':
         dispatch(noticeChanged('recordingTooShort'));
         return false;
