@@ -1,8 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('../metro.base');
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
-
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = createMetroConfig(__dirname);

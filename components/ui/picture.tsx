@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { pictureSources } from '@/assets/cards';
+import { pictureLoaders } from '@/assets/cards';
 
 interface PictureProps {
   imageAsset: string;
@@ -11,7 +11,7 @@ interface PictureProps {
 export function Picture({ imageAsset, size }: PictureProps) {
   return (
     <Image
-      source={pictureSources[imageAsset]}
+      source={pictureLoaders[imageAsset]?.()}
       recyclingKey={imageAsset}
       style={{ width: size ?? '100%', height: size ?? '100%' }}
       contentFit="contain"

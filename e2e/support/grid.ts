@@ -44,8 +44,8 @@ async function inspectGrid(grid) {
   return { loadedCardIds: [...loadedCardIds], clippedTexts: [...clippedTexts], maxMountedCount };
 }
 
-export async function scrollThroughGrid(page, { part, subcategory }, titleField = 'titleEn') {
+export async function scrollThroughGrid(page, { part, subcategory }) {
   await page.goto(`/part/${part.id}`);
-  if (subcategory) await page.getByRole('tab', { name: subcategory[titleField] }).first().click();
+  if (subcategory) await page.getByRole('tab', { name: subcategory.titleEn }).first().click();
   return page.getByTestId('card-grid').evaluate(inspectGrid);
 }

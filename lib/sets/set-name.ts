@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 
 const MAX_SET_NAME_LENGTH = 40;
 
@@ -21,15 +21,15 @@ export type SetNameError = 'nameRequired' | 'nameTooLong' | 'nameUsed';
 /** Each message is a `SetNameError`, the name of its translation. */
 export function createSetNameSchema(usedNames: readonly string[]) {
   return z.object({
-    name: z
-      .string()
-      .overwrite(normalizeName)
-      .min(1, 'nameRequired' satisfies SetNameError)
-      .refine(
+    name: z.string().check(
+      z.overwrite(normalizeName),
+      z.minLength(1, 'nameRequired' satisfies SetNameError),
+      z.refine(
         (name) => [...name].length <= MAX_SET_NAME_LENGTH,
         'nameTooLong' satisfies SetNameError,
-      )
-      .refine((name) => !isNameUsed(name, usedNames), 'nameUsed' satisfies SetNameError),
+      ),
+      z.refine((name) => !isNameUsed(name, usedNames), 'nameUsed' satisfies SetNameError),
+    ),
   });
 }
 

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from 'zod/mini';
 import type { Locale } from '@/lib/content/locale';
 import { recordSchemas } from './schemas';
 

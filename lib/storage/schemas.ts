@@ -1,9 +1,6 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { DIALECTS, LANGUAGES, LOCALES, type Language } from '@/lib/content/locale';
 import { APPEARANCES, MEDIA_DIRECTORY } from '@/lib/services/types';
-
-// Hermes interprets the code that zod would compile, so compiling only costs time.
-z.config({ jitless: true });
 
 export const SPEECH_RATE = { min: 0.3, max: 0.7, step: 0.05, default: 0.45 };
 export const CARD_SIZES = ['large', 'medium', 'small'] as const;
@@ -11,27 +8,31 @@ export const HOLD_TO_SELECT_DURATIONS_MS = [0, 500, 1000] as const;
 
 export type CardSize = (typeof CARD_SIZES)[number];
 
-const voiceIdSchema = z.string().nullable().catch(null);
+const optionalIdSchema = z.catch(z.nullable(z.string()), null);
 
 // An absent or invalid field falls back to its own default and leaves the others intact.
 const settingsSchema = z.object({
-  language: z.enum(LANGUAGES).optional().catch(undefined),
-  dialect: z.enum(DIALECTS).catch('north'),
-  soundOn: z.boolean().catch(true),
-  ttsRate: z.number().min(SPEECH_RATE.min).max(SPEECH_RATE.max).catch(SPEECH_RATE.default),
-  activeSetId: z.string().nullable().catch(null),
+  language: z.catch(z.optional(z.enum(LANGUAGES)), undefined),
+  dialect: z.catch(z.enum(DIALECTS), 'north'),
+  soundOn: z.catch(z.boolean(), true),
+  ttsRate: z.catch(
+    z.number().check(z.gte(SPEECH_RATE.min), z.lte(SPEECH_RATE.max)),
+    SPEECH_RATE.default,
+  ),
+  activeSetId: optionalIdSchema,
   /** Null means Automatic. */
-  voiceIds: z
-    .object({ en: voiceIdSchema, 'vi-N': voiceIdSchema, 'vi-S': voiceIdSchema })
-    .catch({ en: null, 'vi-N': null, 'vi-S': null }),
-  hasOpenedGate: z.boolean().catch(false),
+  voiceIds: z.catch(
+    z.object({ en: optionalIdSchema, 'vi-N': optionalIdSchema, 'vi-S': optionalIdSchema }),
+    { en: null, 'vi-N': null, 'vi-S': null },
+  ),
+  hasOpenedGate: z.catch(z.boolean(), false),
   /** Languages whose missing-voice notice the adult has seen. */
-  seenVoiceNotices: z.array(z.enum(LANGUAGES)).catch([]),
-  cardSize: z.enum(CARD_SIZES).catch('medium'),
-  holdToSelectMs: z.literal(HOLD_TO_SELECT_DURATIONS_MS).catch(0),
-  holdToMute: z.boolean().catch(false),
-  gateChallenge: z.boolean().catch(false),
-  appearance: z.enum(APPEARANCES).catch('system'),
+  seenVoiceNotices: z.catch(z.array(z.enum(LANGUAGES)), []),
+  cardSize: z.catch(z.enum(CARD_SIZES), 'medium'),
+  holdToSelectMs: z.catch(z.literal(HOLD_TO_SELECT_DURATIONS_MS), 0),
+  holdToMute: z.catch(z.boolean(), false),
+  gateChallenge: z.catch(z.boolean(), false),
+  appearance: z.catch(z.enum(APPEARANCES), 'system'),
 });
 
 export type StoredSettings = z.infer<typeof settingsSchema>;
@@ -42,7 +43,7 @@ export function createSettings(deviceLanguage: Language, stored?: StoredSettings
   return { ...settings, language: settings.language ?? deviceLanguage };
 }
 
-const filePathSchema = z.string().regex(new RegExp(`^${MEDIA_DIRECTORY}/\\w[\\w.-]*$`));
+const filePathSchema = z.string().check(z.regex(new RegExp(`^${MEDIA_DIRECTORY}/\\w[\\w.-]*$`)));
 
 const photoSchema = z.object({
   cardId: z.string(),

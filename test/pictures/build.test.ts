@@ -37,7 +37,7 @@ test('writes an index module that requires each picture', async () => {
   await buildCompositions([arrow]);
 
   expect(fs.readFileSync(getOutputPath('index.ts'), 'utf8')).toContain(
-    "'arrow': require('./arrow.webp')",
+    "'arrow': () => require('./arrow.webp')",
   );
 });
 
