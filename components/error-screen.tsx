@@ -10,7 +10,7 @@ import { useAndroidBack } from '@/components/ui/use-android-back';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { adultModeLocked } from '@/lib/store/slices/session';
 
-/** Shown after a render error. A child may see it, so it names no fault and has one way on. */
+/** Shown after a render error. A child may see it, so it names no fault and has one action. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -21,7 +21,7 @@ const FONTS = {
   BeVietnamPro_700Bold,
 };
 
-/** Launches the app and follows its state. Returns whether the splash has given way to it. */
+/** Launches the app and follows its state. Returns whether launch has finished. */
 export function useAppLifecycle(): boolean {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();

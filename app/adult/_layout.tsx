@@ -9,7 +9,8 @@ export default function AdultLayout() {
 
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle }}
+      // iOS 26 otherwise swipes back from anywhere, which takes over a held button or the slider.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, contentStyle }}
       screenListeners={{ focus: () => dispatch(noticeChanged(null)) }}
     />
   );

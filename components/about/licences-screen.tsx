@@ -21,8 +21,8 @@ export function LicencesScreen() {
           <PanelSegment isFirst={index === 0} isLast={index === libraries.length - 1}>
             {/* The key keeps a recycled cell from showing another library's expanded state. */}
             <Disclosure key={item.name} title={item.name} subtitle={item.licence}>
-              {item.paragraphIndexes.map((paragraphIndex, position) => (
-                <LicenceText key={position} text={paragraphs[paragraphIndex] ?? ''} />
+              {item.paragraphIndexes.map((paragraphIndex, textIndex) => (
+                <LicenceText key={textIndex} text={paragraphs[paragraphIndex] ?? ''} />
               ))}
             </Disclosure>
           </PanelSegment>

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SoundToggle } from '@/components/child/sound-toggle';
 import { Button } from '@/components/ui/button';
 import { SafeArea } from '@/components/ui/safe-area';
 import { MAX_BAR_FONT_SCALE, Text } from '@/components/ui/text';
+import { useIsKeyboardVisible } from '@/components/ui/use-is-keyboard-visible';
+import { isShortWindow } from '@/components/ui/window-size';
 import { NoticeBanner } from './notice-banner';
 
 interface AdultScreenProps {
@@ -20,6 +22,9 @@ interface AdultScreenProps {
 /** The frame of every adult screen. `children` must scroll: a list, or `ScrollingContent`. */
 export function AdultScreen({ title, hasBackButton = true, footer, children }: AdultScreenProps) {
   const { t } = useTranslation();
+  const windowSize = useWindowDimensions();
+  // Collapsed rather than unmounted, because the footer has state.
+  const isFooterCollapsed = useIsKeyboardVisible() && isShortWindow(windowSize);
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -49,7 +54,7 @@ export function AdultScreen({ title, hasBackButton = true, footer, children }: A
           <NoticeBanner />
         </View>
         {footer && (
-          <View className="border-t border-border">
+          <View className={isFooterCollapsed ? 'h-0 overflow-hidden' : 'border-t border-border'}>
             <View className="w-full max-w-content gap-1 self-center px-4 py-3">{footer}</View>
           </View>
         )}

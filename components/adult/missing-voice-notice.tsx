@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { useAppDispatch, useAppSelector, useSetting } from '@/lib/store/hooks';
 import { selectIsVoiceMissing, selectIsVoiceNoticeDue } from '@/lib/store/selectors';
 import { markVoiceNoticeSeen } from '@/lib/store/thunks/voices';
-import { useVoiceHelpAction } from './notice-banner';
+import { useVoiceHelpAction } from './use-voice-help-action';
 
 /** The one-time notice. It counts as seen once it has been in front, and stays for that visit. */
 export function MissingVoiceNotice() {

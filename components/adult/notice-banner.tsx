@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Banner, type BannerAction } from '@/components/ui/banner';
@@ -11,16 +11,9 @@ import { noticeChanged, type NoticeId } from '@/lib/store/slices/session';
 import { settingsSaveEnded } from '@/lib/store/slices/settings';
 import { MAX_SET_COUNT } from '@/lib/store/thunks/sets';
 import { updateSettings } from '@/lib/store/thunks/settings';
+import { useVoiceHelpAction } from './use-voice-help-action';
 
 const INFORMATION_NOTICE_IDS: NoticeId[] = ['soundOff', 'recordingNotStarted'];
-
-export function useVoiceHelpAction(): BannerAction {
-  const { t } = useTranslation();
-  return {
-    label: t('missingVoice.showSteps'),
-    onPress: () => router.navigate('/adult/help?section=voices'),
-  };
-}
 
 function Notice({ noticeId }: { noticeId: NoticeId }) {
   const { t } = useTranslation();

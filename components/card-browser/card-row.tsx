@@ -28,14 +28,14 @@ export function CardRow({ card, onPress }: { card: Card; onPress: () => void }) 
 
   const text = getCardText(card, locale);
   const section = card.subcategoryId ? getSubcategory(card.subcategoryId) : getTopic(card.topicId);
-  const location = `${getTitle(getPart(card.partId), locale)} · ${getTitle(section, locale)}`;
+  const categoryPath = `${getTitle(getPart(card.partId), locale)} · ${getTitle(section, locale)}`;
   const marks = [hasRecording && t('browser.hasRecording'), hasPhoto && t('browser.hasPhoto')];
 
   return (
     <ListRow
       title={text}
-      subtitle={location}
-      aria-label={[`${text} ${location}`, ...marks.filter(Boolean)].join(', ')}
+      subtitle={categoryPath}
+      aria-label={[`${text} ${categoryPath}`, ...marks.filter(Boolean)].join(', ')}
       className="px-3 py-2.5"
       leading={<CardThumbnail card={card} />}
       trailing={

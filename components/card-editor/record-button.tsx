@@ -3,21 +3,26 @@ import Square from 'lucide-react-native/icons/square';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
+import { isTouchPress } from '@/components/ui/is-touch-press';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { selectRecording } from '@/lib/store/selectors';
 import { startRecording, stopRecording } from '@/lib/store/thunks/recordings';
 
-const HOLD_THRESHOLD_MS = 300;
-// A finger that drifts off the button while its owner speaks must not end the recording.
+// Long enough that a slow tap does not replace a recording with a moment of silence.
+const HOLD_THRESHOLD_MS = 800;
+// Pointer drift within this offset does not end the press.
 const PRESS_RETENTION_OFFSET = 120;
 
-/** A tap starts or stops the recording; a hold records until it is released. */
+/**
+ * A tap starts or stops the recording; a hold records until it is released. Both start when the
+ * finger lands, so that the first word of a hold is not lost.
+ */
 export function RecordButton({ cardId }: { cardId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => state.playback.recordingPhase);
   const hasRecording = useAppSelector((state) => selectRecording(state, cardId) !== undefined);
-  const isHeld = useRef(false);
+  const pressedAt = useRef(0);
   const isActive = phase === 'starting' || phase === 'recording';
 
   function toggleRecording() {
@@ -25,9 +30,13 @@ export function RecordButton({ cardId }: { cardId: string }) {
     else dispatch(startRecording(cardId));
   }
 
-  function endHold() {
-    if (isHeld.current) void dispatch(stopRecording());
-    isHeld.current = false;
+  function handlePressIn() {
+    pressedAt.current = Date.now();
+    toggleRecording();
+  }
+
+  function handlePressOut() {
+    if (Date.now() - pressedAt.current >= HOLD_THRESHOLD_MS) void dispatch(stopRecording());
   }
 
   const labels = {
@@ -45,14 +54,11 @@ export function RecordButton({ cardId }: { cardId: string }) {
       label={labels[phase]}
       disabled={phase === 'saving'}
       className="flex-1 px-2"
-      delayLongPress={HOLD_THRESHOLD_MS}
+      android_disableSound
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
-      onPress={toggleRecording}
-      onLongPress={() => {
-        isHeld.current = true;
-        toggleRecording();
-      }}
-      onPressOut={endHold}
+      onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
+      onPress={(event) => !isTouchPress(event) && toggleRecording()}
     />
   );
 }

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE } from '@/components/ui/text';
+import { isTabletWindow } from '@/components/ui/window-size';
 import type { CardSize } from '@/lib/storage/schemas';
 import { useSetting } from '@/lib/store/hooks';
 
 const SCREEN_PADDING = 16;
 const GUTTER = 12;
 const PICTURE_INSET = 14;
-const TABLET_MIN_SIDE = 600;
 const TABLET_SCALE = 1.15;
 const MAX_PICTURE_HEIGHT = 230;
 // Keeps a whole card between the bars of a phone in landscape.
@@ -33,7 +33,7 @@ export function getGridLayout(
   { width, height, fontScale }: { width: number; height: number; fontScale: number },
 ): GridLayout {
   const { targetWidth, minWidth } = CARD_WIDTHS[cardSize];
-  const deviceScale = Math.min(width, height) >= TABLET_MIN_SIDE ? TABLET_SCALE : 1;
+  const deviceScale = isTabletWindow({ width, height }) ? TABLET_SCALE : 1;
   const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const rowWidth = width - 2 * SCREEN_PADDING + GUTTER;
 

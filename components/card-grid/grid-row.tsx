@@ -12,10 +12,10 @@ import { Highlight } from './highlight';
 import { PictureCard } from './picture-card';
 
 /** Equal columns. They are keyed by index so that a recycled row reuses its views. */
-function Columns({ count, children }: { count: number; children: ReactNode[] }) {
+function Columns({ columnCount, children }: { columnCount: number; children: ReactNode[] }) {
   return (
     <View className="grow flex-row gap-3">
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: columnCount }, (_, index) => (
         <View key={index} className="flex-1">
           {children[index]}
         </View>
@@ -48,7 +48,7 @@ function QuestionGroupView({ group, cards, layout }: GroupCards & { layout: Grid
       {layout.columnCount === 1 ? (
         <View className="gap-3">{pictureCards}</View>
       ) : (
-        <Columns count={2}>{pictureCards}</Columns>
+        <Columns columnCount={2}>{pictureCards}</Columns>
       )}
     </>
   );
@@ -63,13 +63,13 @@ export const GridRowView = memo(function GridRowView({ row, layout }: GridRowVie
   if (row.type === 'cards') {
     return (
       <View className="px-4 pt-3">
-        <Columns count={layout.columnCount}>{renderCards(row.cards, layout)}</Columns>
+        <Columns columnCount={layout.columnCount}>{renderCards(row.cards, layout)}</Columns>
       </View>
     );
   }
   return (
     <View className="px-4 pt-1.5">
-      <Columns count={getGroupsPerRow(layout.columnCount)}>
+      <Columns columnCount={getGroupsPerRow(layout.columnCount)}>
         {row.groups.map((groupCards, index) => (
           <QuestionGroupView key={index} {...groupCards} layout={layout} />
         ))}

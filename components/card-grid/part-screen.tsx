@@ -8,6 +8,7 @@ import { SoundToggle } from '@/components/child/sound-toggle';
 import { SafeArea } from '@/components/ui/safe-area';
 import { MAX_BAR_FONT_SCALE, Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
+import { isShortWindow } from '@/components/ui/window-size';
 import { getPartSubcategories } from '@/lib/content/library';
 import { getTitle } from '@/lib/content/locale';
 import type { Part } from '@/lib/content/types';
@@ -17,13 +18,10 @@ import { selectVisibleCards } from '@/lib/store/selectors';
 import { CardGrid } from './card-grid';
 import { PictureTab } from './picture-tab';
 
-// Below this height the sub-tabs replace the title, which leaves room for a whole card.
-const MIN_HEIGHT_FOR_TAB_ROW = 500;
-
 export function PartScreen({ part }: { part: Part }) {
   const { t } = useTranslation();
   const title = getTitle(part, useLocale());
-  const { height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const visibleCards = useAppSelector(selectVisibleCards);
   const cardsByTabId = useMemo(
     () =>
@@ -52,7 +50,8 @@ export function PartScreen({ part }: { part: Part }) {
       ))}
     </View>
   );
-  const areTabsInHeader = tabs && height < MIN_HEIGHT_FOR_TAB_ROW;
+  // Replacing the title with the sub-tabs leaves room for a whole card.
+  const areTabsInHeader = tabs && isShortWindow(windowSize);
 
   return (
     <ThemeScope partId={part.id} className="flex-1">

@@ -38,10 +38,9 @@ export function PictureTab(props: PictureTabProps) {
         className={mergeClasses(
           'overflow-hidden rounded-xl bg-picture',
           isDisabled ? 'opacity-25' : 'opacity-100',
-          isTitleVisible ? 'p-0' : 'p-0.5',
         )}
       >
-        <Picture imageAsset={item.imageAsset} size={isTitleVisible ? 36 : 46} />
+        <Picture imageAsset={item.imageAsset} size={isTitleVisible ? 36 : 44} />
       </View>
       {isTitleVisible && (
         <Text

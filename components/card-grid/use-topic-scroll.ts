@@ -12,16 +12,16 @@ const MIN_SCROLL_DISTANCE = 8;
 export function useTopicScroll(rows: GridRow[]) {
   const listRef = useRef<FlashListRef<GridRow>>(null);
   const [markedTopicId, setMarkedTopicId] = useState(rows[0]?.topicId);
-  const jump = useRef<{ endOffset: number | null } | null>(null);
+  const programmaticScroll = useRef<{ endOffset: number | null } | null>(null);
 
   const handleScroll = useCallback(() => {
     const list = listRef.current;
     if (!list) return;
-    if (jump.current) {
-      const { endOffset } = jump.current;
+    if (programmaticScroll.current) {
+      const { endOffset } = programmaticScroll.current;
       if (endOffset === null) return;
       if (Math.abs(list.getAbsoluteLastScrollOffset() - endOffset) < MIN_SCROLL_DISTANCE) return;
-      jump.current = null;
+      programmaticScroll.current = null;
     }
     // The row after the first visible one, when the first is mostly scrolled out of view.
     const firstIndex = list.getFirstVisibleIndex();
@@ -32,12 +32,12 @@ export function useTopicScroll(rows: GridRow[]) {
   }, [rows]);
 
   async function scrollToTopic(topicId: string) {
-    const currentJump: typeof jump.current = { endOffset: null };
-    jump.current = currentJump;
+    const currentScroll: typeof programmaticScroll.current = { endOffset: null };
+    programmaticScroll.current = currentScroll;
     setMarkedTopicId(topicId);
     const index = rows.findIndex((row) => row.topicId === topicId);
     await listRef.current?.scrollToIndex({ index, animated: false });
-    currentJump.endOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+    currentScroll.endOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
   }
 
   return { listRef, markedTopicId, handleScroll, scrollToTopic };

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { isTouchPress } from '@/components/ui/is-touch-press';
 import { TimedProgressFill } from '@/components/ui/timed-progress';
 import { useSetting } from '@/lib/store/hooks';
 import { isRepeatedTouch, recordOpeningTouch } from './repeated-touch';
@@ -43,8 +44,7 @@ export function ChildPressable(props: ChildPressableProps) {
   }
 
   function handlePress(event?: GestureResponderEvent) {
-    // A click from TalkBack, a switch or a keyboard has no position, and needs no hold.
-    const isIgnored = ignoresRelease.current && event?.nativeEvent.pageX !== undefined;
+    const isIgnored = ignoresRelease.current && isTouchPress(event);
     ignoresRelease.current = false;
     if (isIgnored) return;
     if (opensScreen && event) recordOpeningTouch(event);

@@ -6,13 +6,12 @@ import { Icon } from '@/components/ui/icon';
 import { SafeArea } from '@/components/ui/safe-area';
 import { MAX_BAR_FONT_SCALE, Text } from '@/components/ui/text';
 import { useAndroidBack } from '@/components/ui/use-android-back';
+import { isTabletWindow } from '@/components/ui/window-size';
 import { parts } from '@/lib/content/library';
 import { useAppSelector, useSetting } from '@/lib/store/hooks';
 import { selectActiveSet, selectIsVoiceNoticeDue } from '@/lib/store/selectors';
 import { AdultGate } from './adult-gate';
 import { PartTile } from './part-tile';
-
-const TABLET_MIN_SIDE = 600;
 
 function AdultHint() {
   const { t } = useTranslation();
@@ -36,7 +35,8 @@ export function HomeScreen() {
   const setName = useAppSelector((state) => selectActiveSet(state)?.name);
   useAndroidBack();
 
-  const hasTwoColumns = width >= TABLET_MIN_SIDE || width > height;
+  const isTablet = isTabletWindow({ width, height });
+  const hasTwoColumns = isTablet || width > height;
   const tileRows = hasTwoColumns
     ? [parts.slice(0, 2), parts.slice(2)]
     : parts.map((part) => [part]);
@@ -62,11 +62,7 @@ export function HomeScreen() {
         {tileRows.map((rowParts, index) => (
           <View key={index} className="grow flex-row gap-3">
             {rowParts.map((part) => (
-              <PartTile
-                key={part.id}
-                part={part}
-                isStacked={Math.min(width, height) >= TABLET_MIN_SIDE}
-              />
+              <PartTile key={part.id} part={part} isStacked={isTablet} />
             ))}
           </View>
         ))}

@@ -1,39 +1,19 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { ConfirmationDialog } from '@/components/ui/confirmation';
 import { Text } from '@/components/ui/text';
 import { cards } from '@/lib/content/library';
 import type { CardSelection } from '@/lib/sets/card-selection';
 import type { SetNameError } from '@/lib/sets/set-name';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { saveSet } from '@/lib/store/thunks/sets';
+import { UnsavedChangesGuard } from './unsaved-changes-guard';
 import { useSelectedCount } from './use-selected-count';
 
 const ALL_CARD_IDS = cards.map((card) => card.id);
-
-function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
-  return (
-    <ConfirmationDialog
-      title={t('setEditor.unsavedTitle')}
-      body={t('setEditor.unsavedBody')}
-      cancelLabel={t('setEditor.keepEditing')}
-      confirmLabel={t('setEditor.discard')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
-}
 
 interface SaveBarProps {
   setId: string;

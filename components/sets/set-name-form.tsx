@@ -1,6 +1,11 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useMemo } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  type Control,
+  type Resolver,
+  type ResolverResult,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 import { Input } from '@/components/ui/input';
@@ -12,13 +17,24 @@ import { selectSets } from '@/lib/store/selectors';
 
 export type SetNameControl = Control<{ name: string }>;
 
+// Not @hookform/resolvers: Metro resolves it to CommonJS, which bundles react-hook-form twice.
+function createResolver(usedNames: string[]): Resolver<{ name: string }> {
+  const schema = createSetNameSchema(usedNames);
+  return (values): ResolverResult<{ name: string }> => {
+    const result = schema.safeParse(values);
+    if (result.success) return { values: result.data, errors: {} };
+    const message = result.error.issues[0]?.message;
+    return { values: {}, errors: { name: { type: 'validate', message } } };
+  };
+}
+
 /** The form for the name of the set `setId`, which does not clash with itself. */
 export function useSetNameForm(setId: string, initialName: string) {
   const sets = useAppSelector(selectSets);
-  const resolver = useMemo(() => {
-    const usedNames = sets.filter((set) => set.id !== setId).map((set) => set.name);
-    return standardSchemaResolver(createSetNameSchema(usedNames));
-  }, [sets, setId]);
+  const resolver = useMemo(
+    () => createResolver(sets.filter((set) => set.id !== setId).map((set) => set.name)),
+    [sets, setId],
+  );
   const form = useForm({ resolver, mode: 'onChange', defaultValues: { name: initialName } });
 
   // Validates the initial name, so that the screen can say why Save is disabled.
@@ -29,7 +45,7 @@ export function useSetNameForm(setId: string, initialName: string) {
 export function SetNameField({ control, ...props }: TextInputProps & { control: SetNameControl }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'name' });
-  // A new form is not greeted with an error.
+  // Hides the error until the field is dirty.
   const error = fieldState.isDirty
     ? (fieldState.error?.message as SetNameError | undefined)
     : undefined;

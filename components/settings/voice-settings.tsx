@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useVoiceHelpAction } from '@/components/adult/notice-banner';
+import { useVoiceHelpAction } from '@/components/adult/use-voice-help-action';
 import { Button } from '@/components/ui/button';
 import { Divider, Panel } from '@/components/ui/panel';
 import { PickerRow } from '@/components/ui/picker-row';

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { mergeClasses } from '@/lib/theme/class-names';
 
@@ -13,23 +14,24 @@ export function Panel({ className, ...props }: ViewProps) {
   );
 }
 
-interface PanelSegmentProps extends ViewProps {
+interface PanelSegmentProps {
+  children: ReactNode;
   isFirst: boolean;
   isLast: boolean;
 }
 
 /** One row of a panel whose rows are the cells of a virtualized list. */
-export function PanelSegment({ isFirst, isLast, className, ...props }: PanelSegmentProps) {
+export function PanelSegment({ isFirst, isLast, children }: PanelSegmentProps) {
   return (
     <View
       className={mergeClasses(
         'overflow-hidden border-x border-t border-border bg-card',
         isFirst && 'rounded-t-card',
         isLast && 'rounded-b-card border-b',
-        className,
       )}
-      {...props}
-    />
+    >
+      {children}
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { deviceKeyValueStore } from '@/lib/device/key-value-store';
 import { createDevicePhotoPicker } from '@/lib/device/photo-picker';
 import { ANDROID_BACKUP_LIMIT_BYTES, deviceSystem } from '@/lib/device/system';
 import type { Services } from '@/lib/services/types';
+import { version } from '@/package.json';
 import { createBrowserMediaStore } from './media-store';
 import { createBrowserRecorder } from './recorder';
 import { createBrowserSpeaker } from './speaker';
@@ -18,6 +19,7 @@ export async function createBrowserServices(): Promise<Services> {
     keyValueStore: deviceKeyValueStore,
     system: {
       ...deviceSystem,
+      appVersion: version,
       // The preview shows Android's backup notice, so that it can be seen.
       backupLimitBytes: ANDROID_BACKUP_LIMIT_BYTES,
       openSettings: async () => window.alert("On a phone, this opens the app's system settings."),

@@ -1,15 +1,15 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, Platform } from 'react-native';
 import type { SystemService } from '@/lib/services/types';
-import { version } from '@/package.json';
 
 export const ANDROID_BACKUP_LIMIT_BYTES = 25 * 1024 * 1024;
 
 export const deviceSystem: SystemService = {
-  appVersion: version,
+  appVersion: Constants.expoConfig?.version ?? '',
   backupLimitBytes: Platform.OS === 'android' ? ANDROID_BACKUP_LIMIT_BYTES : null,
   getDeviceLanguage: () => (getLocales()[0].languageCode === 'vi' ? 'vi' : 'en'),
   openSettings,

@@ -20,7 +20,7 @@ export function getLanguageVoices(voiceList: VoiceList, language: Language): Voi
 }
 
 export function isVoiceMissing(voiceList: VoiceList, language: Language): boolean {
-  return voiceList.status === 'loaded' && !voiceList.voices.some((v) => v.language === language);
+  return voiceList.status === 'loaded' && getLanguageVoices(voiceList, language).length === 0;
 }
 
 function getUsableVoiceIds(voiceList: VoiceList, language: Language, isAutomatic: boolean) {

@@ -20,6 +20,9 @@ interface StoredEntry {
   isRecoveryCopy: boolean;
 }
 
+// Settings that change without an adult choosing them, such as by a child's tap.
+const INCIDENTAL_SETTINGS = ['soundOn', 'hasOpenedGate', 'seenVoiceNotices'];
+
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /** Owns persistence. Operations run one at a time, and any interruption leaves a whole record. */
@@ -117,11 +120,17 @@ export function createRecordStore({ keyValueStore, mediaStore, system }: Service
 
     /**
      * Applies `changes` to the stored settings, or to `current` when none are stored. Settings that
-     * launch failed to read are therefore not replaced by defaults.
+     * launch failed to read are therefore not replaced by defaults. An unreadable value is
+     * archived and replaced only for an adult's choice.
      */
     saveSettings: (current: Settings, changes: Partial<Settings>) =>
       enqueue(async () => {
         const previous = await readEntry('settings');
+        const isUnreadable = previous.value !== null && previous.record === null;
+        const isIncidental = Object.keys(changes).every((name) =>
+          INCIDENTAL_SETTINGS.includes(name),
+        );
+        if (isUnreadable && isIncidental) return;
         const base = previous.record?.type === 'settings' ? previous.record.data : current;
         await writeRecord({ type: 'settings', data: { ...base, ...changes } }, previous);
       }),

@@ -24,7 +24,7 @@ function removeMedia(record: MediaRecord): AppThunk<Promise<boolean>> {
     try {
       await recordStore.deleteRecord(record);
     } catch {
-      // Once the file is gone the deletion is done for the user; a leftover key heals on use.
+      // Once the file is gone the deletion is done for the user; a failed load removes the key later.
       if (mediaStore.getFileStatus(record.data.filePath) !== 'absent') return false;
     }
     dispatch(recordDeleted(record));

@@ -12,7 +12,7 @@ export function refreshVoices(): AppThunk<Promise<void>> {
 export function applyVoiceList(voiceList: VoiceList): AppThunk {
   return (dispatch, getState) => {
     dispatch(voiceListChanged(voiceList));
-    // Finding a voice re-arms its notice, so that a restored phone without it shows it again.
+    // Finding a voice resets its notice, so that a restored phone without it shows it again.
     const { seenVoiceNotices } = selectSettings(getState());
     const stillMissing = seenVoiceNotices.filter(
       (language) => getLanguageVoices(voiceList, language).length === 0,
