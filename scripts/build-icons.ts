@@ -3,9 +3,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { drawComposition } from './pictures/draw-composition';
-import { ASSETS_DIRECTORY } from './pictures/paths';
 import { renderPng } from './pictures/rasterize';
-import { runScript } from './pictures/run-script';
+import { ASSETS_DIRECTORY } from './support/paths';
+import { runScript } from './support/run-script';
 
 const ICON_SIZE = 1024;
 const ICON_BACKGROUND = '#FFF8EC';

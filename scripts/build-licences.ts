@@ -5,8 +5,8 @@ import { format, resolveConfig } from 'prettier';
 import { exportBundles } from './bundles/export-bundles';
 import { createLicenceCatalog } from './bundles/licences';
 import { listShippedPackages } from './bundles/packages';
-import { ASSETS_DIRECTORY } from './pictures/paths';
-import { runScript } from './pictures/run-script';
+import { ASSETS_DIRECTORY } from './support/paths';
+import { runScript } from './support/run-script';
 
 const OUTPUT_PATH = path.join(ASSETS_DIRECTORY, 'licences/libraries.json');
 

@@ -2,7 +2,7 @@
 import { exportBundles } from './bundles/export-bundles';
 import { listShippedPackages } from './bundles/packages';
 import { listReleaseErrors } from './bundles/release-errors';
-import { runScript } from './pictures/run-script';
+import { runScript } from './support/run-script';
 
 runScript(async () => {
   const bundles = exportBundles();

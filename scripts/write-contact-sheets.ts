@@ -5,10 +5,11 @@ import { parseArgs } from 'node:util';
 import sharp, { type OverlayOptions } from 'sharp';
 import type { Composition } from './pictures/composition-schema';
 import { drawComposition } from './pictures/draw-composition';
-import { listCompositionFiles, loadCompositions } from './pictures/load-compositions';
-import { COMPOSITIONS_DIRECTORY, OUTPUT_DIRECTORY } from './pictures/paths';
+import { loadCompositions } from './pictures/load-compositions';
 import { renderPng } from './pictures/rasterize';
-import { runScript } from './pictures/run-script';
+import { listJsonFiles } from './support/json';
+import { COMPOSITIONS_DIRECTORY, OUTPUT_DIRECTORY } from './support/paths';
+import { runScript } from './support/run-script';
 
 const PICTURES_PER_SHEET = 30;
 const COLUMN_COUNT = 6;
@@ -61,8 +62,7 @@ async function writeContactSheets(): Promise<void> {
   if (!Number.isInteger(pictureSize) || pictureSize < 32) {
     throw new Error(`--size must be an integer of at least 32, received "${values.size}"`);
   }
-  const filePaths =
-    positionals.length > 0 ? positionals : listCompositionFiles(COMPOSITIONS_DIRECTORY);
+  const filePaths = positionals.length > 0 ? positionals : listJsonFiles(COMPOSITIONS_DIRECTORY);
   const compositions = loadCompositions(filePaths);
   const [firstFilePath = ''] = filePaths;
   const baseName = filePaths.length === 1 ? path.basename(firstFilePath, '.json') : 'sheet';

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { readJsonFile } from '../pictures/json';
+import { readJsonFile } from '../support/json';
 
 const EXPORT_DIRECTORY = 'dist';
 const PLATFORMS = ['android', 'ios'] as const;

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { z } from 'zod';
-import { parseWithSchema } from '../pictures/json';
+import { parseWithSchema } from '../support/json';
 
 const expoModulesSchema = z.record(z.string(), z.object({ path: z.string() }));
 const reactNativeConfigSchema = z.object({

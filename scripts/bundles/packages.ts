@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { readJsonFile } from '../pictures/json';
+import { readJsonFile } from '../support/json';
 import type { Bundle } from './export-bundles';
 import { listNativeModuleDirectories } from './native-modules';
 

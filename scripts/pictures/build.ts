@@ -4,9 +4,9 @@ import os from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { listJsonFiles, readJsonFile } from '../support/json';
 import { drawComposition } from './draw-composition';
-import { readJsonFile } from './json';
-import { listCompositionFiles, loadCompositions } from './load-compositions';
+import { loadCompositions } from './load-compositions';
 import { renderWebp, WEBP_OPTIONS } from './rasterize';
 
 const PICTURE_SIZE = 512;
@@ -81,7 +81,7 @@ export async function buildPictures(
   compositionsDirectory: string,
   outputDirectory: string,
 ): Promise<BuildResult> {
-  const compositions = loadCompositions(listCompositionFiles(compositionsDirectory));
+  const compositions = loadCompositions(listJsonFiles(compositionsDirectory));
   const pictures = compositions.map((composition): Picture => {
     const { id } = composition;
     const markup = drawComposition(composition);

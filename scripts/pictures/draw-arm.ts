@@ -45,7 +45,7 @@ function drawLongSleeve(shoulder: Point, { elbow, wrist }: Arm, colour: string):
   );
 }
 
-function drawArmFrom(shoulder: Point, arm: Arm, { clothing }: Person): string {
+function drawArmAtShoulder(shoulder: Point, arm: Arm, { clothing }: Person): string {
   const { elbow, wrist } = arm;
   // Drawn over the hand, the forearm hides the part of the hand's edge that crosses the wrist.
   const forearmPath = `M${interpolatePoint(elbow, wrist, 0.4)}L${wrist}`;
@@ -67,7 +67,7 @@ export function drawArm(person: Person, side: 'left' | 'right'): string {
   const arm = side === 'left' ? person.leftArm : person.rightArm;
   if (!arm) return '';
   const { shoulder } = person.skeleton;
-  if (person.view === 'side') return drawArmFrom([0, shoulder[1] + 2], arm, person);
-  const markup = drawArmFrom(shoulder, arm, person);
+  if (person.view === 'side') return drawArmAtShoulder([0, shoulder[1] + 2], arm, person);
+  const markup = drawArmAtShoulder(shoulder, arm, person);
   return side === 'left' ? mirrorMarkup(markup) : markup;
 }

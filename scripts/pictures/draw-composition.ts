@@ -1,3 +1,4 @@
+import { runWithErrorContext } from '../support/errors';
 import { listColours, replaceColours } from './colours';
 import {
   isGroupLayer,
@@ -8,7 +9,6 @@ import {
   type Transform,
 } from './composition-schema';
 import { drawPerson } from './draw-person';
-import { runWithErrorContext } from './errors';
 import { loadSourceFragment } from './fragments';
 import { applyTransform, CANVAS_CENTRE, suffixIds } from './svg';
 import { expandTemplate } from './templates';

@@ -6,7 +6,7 @@ const NECK_PIVOT = '0 24';
 /** Shifts and narrows the facial features, which turns the face three quarters towards +x. */
 const SIDE_FACE_TRANSFORM = 'translate(6.5 0) scale(0.83 1)';
 
-function turnFeatures({ view }: Person, markup: string): string {
+function applyViewTransform({ view }: Person, markup: string): string {
   return view === 'side' ? applyTransform(SIDE_FACE_TRANSFORM, markup) : markup;
 }
 
@@ -37,10 +37,10 @@ export function drawHead(person: Person, attachedMarkup: string): string {
     hasVisibleEars && view === 'front' ? loadArtFragment('people/head', 'ears') : '',
     loadArtFragment('people/head', 'face'),
     face.tint ? loadArtFragment('people/tints', face.tint) : '',
-    turnFeatures(person, features.join('')),
+    applyViewTransform(person, features.join('')),
     loadArtFragment('people/hair', `${hair}-${view}`),
     hasVisibleEars && view === 'side' ? loadArtFragment('people/head', 'side-ear') : '',
-    turnFeatures(person, overlays.join('')),
+    applyViewTransform(person, overlays.join('')),
     attachedMarkup,
   ];
   return applyHeadTransform(person, parts.join(''));

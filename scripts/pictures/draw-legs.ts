@@ -42,7 +42,7 @@ function drawLegwear(hip: Point, { knee, ankle }: Leg, clothing: Clothing): stri
   return drawStroke(trouserPath, bottomColour, TROUSER_LEG_WIDTH, 'butt');
 }
 
-function drawLegFrom(hip: Point, leg: Leg, clothing: Clothing): string {
+function drawLegAtHip(hip: Point, leg: Leg, clothing: Clothing): string {
   const legPath = createLimbPath(hip, leg.knee, leg.ankle);
   return (
     drawStroke(legPath, SKIN_EDGE_COLOUR, LEG_WIDTH + 2 * EDGE_WIDTH) +
@@ -59,12 +59,12 @@ export function drawLeg(
 ): string {
   if (!legPose) return '';
   if (view === 'front') {
-    const markup = drawLegFrom(skeleton.hip, legPose[side], clothing);
+    const markup = drawLegAtHip(skeleton.hip, legPose[side], clothing);
     return side === 'left' ? mirrorMarkup(markup) : markup;
   }
   // The far leg is darker, so that the legs stay distinct where they overlap.
   const bottomColour = darkenColour(clothing.bottomColour, side === 'right' ? 0.18 : 0);
-  return drawLegFrom([0, skeleton.hip[1]], legPose[side], { ...clothing, bottomColour });
+  return drawLegAtHip([0, skeleton.hip[1]], legPose[side], { ...clothing, bottomColour });
 }
 
 /** Returns path data that spans both thighs, from the outer side of each hip to the knees. */

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { ART_DIRECTORY } from './paths';
+import { ART_DIRECTORY } from '../support/paths';
 import { suffixIds } from './svg';
 
 interface IconSet {

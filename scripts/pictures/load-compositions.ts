@@ -1,19 +1,9 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import { z } from 'zod';
+import { runWithErrorContext } from '../support/errors';
+import { parseWithSchema, readJsonFile } from '../support/json';
 import { compositionSchema, type Composition } from './composition-schema';
-import { runWithErrorContext } from './errors';
-import { parseWithSchema, readJsonFile } from './json';
 
 const compositionFileSchema = z.array(z.looseObject({ id: z.string() }));
-
-export function listCompositionFiles(directory: string): string[] {
-  return fs
-    .readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .sort()
-    .map((fileName) => path.join(directory, fileName));
-}
 
 /** Reads and validates `filePaths` in order. Throws on an invalid composition or a duplicate id. */
 export function loadCompositions(filePaths: string[]): Composition[] {

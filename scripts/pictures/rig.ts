@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { readJsonFile } from './json';
-import { ART_DIRECTORY } from './paths';
+import { readJsonFile } from '../support/json';
+import { ART_DIRECTORY } from '../support/paths';
 import {
   armSchema,
   clothingSchema,

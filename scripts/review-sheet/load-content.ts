@@ -1,7 +1,6 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { readJsonFile } from '../pictures/json';
+import { listJsonFiles, readJsonFile } from '../support/json';
 
 // These schemas hold only the fields that the review sheet prints.
 const topicSchema = z.object({
@@ -37,18 +36,14 @@ export interface Content {
 }
 
 export function loadContent(contentDirectory: string): Content {
-  const cardsDirectory = path.join(contentDirectory, 'cards');
   return {
     topics: readJsonFile(path.join(contentDirectory, 'topics.json'), z.array(topicSchema)),
     questionGroups: readJsonFile(
       path.join(contentDirectory, 'question-groups.json'),
       z.array(questionGroupSchema),
     ),
-    cards: fs
-      .readdirSync(cardsDirectory)
-      .filter((fileName) => fileName.endsWith('.json'))
-      .flatMap((fileName) =>
-        readJsonFile(path.join(cardsDirectory, fileName), z.array(cardSchema)),
-      ),
+    cards: listJsonFiles(path.join(contentDirectory, 'cards')).flatMap((filePath) =>
+      readJsonFile(filePath, z.array(cardSchema)),
+    ),
   };
 }

@@ -4,25 +4,22 @@ import { cards, parts, questionGroups, subcategories, topics } from '@/lib/conte
 import { getCardText, getQuestionText, getTitle, type Locale } from '@/lib/content/locale';
 import type { Card, Topic } from '@/lib/content/types';
 import { groupBy } from '@/lib/group-by';
-import { CONTENT_DIRECTORY } from '@/scripts/pictures/paths';
+import { listJsonFiles } from '@/scripts/support/json';
+import { CONTENT_DIRECTORY } from '@/scripts/support/paths';
+import { getIds } from '../support/ids';
 
 export interface TextEntry {
   id: string;
   text: string;
 }
 
-export const cardFileNames = fs
-  .readdirSync(path.join(CONTENT_DIRECTORY, 'cards'))
-  .filter((fileName) => fileName.endsWith('.json'))
-  .map((fileName) => `cards/${fileName}`);
+export const cardFileNames = listJsonFiles(path.join(CONTENT_DIRECTORY, 'cards')).map(
+  (filePath) => `cards/${path.basename(filePath)}`,
+);
 
 /** Reads a file of content/ from disk, bypassing the library's imports. */
 export function readContentFile<Item>(relativePath: string): Item[] {
   return JSON.parse(fs.readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8'));
-}
-
-export function getIds(items: readonly { id: string }[]): string[] {
-  return items.map((item) => item.id);
 }
 
 /** A grid is a sub-category, or a part that has none. */

@@ -1,6 +1,7 @@
 import { cards } from '@/lib/content/library';
 import requiredCards from '@/test/fixtures/required-cards.json';
-import { getGridCards, getIds } from './content-queries';
+import { getIds } from '../support/ids';
+import { getGridCards } from './content-queries';
 
 test.each([
   ['know', 160],

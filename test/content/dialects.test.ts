@@ -1,13 +1,8 @@
 import { cards } from '@/lib/content/library';
 import { DIALECTS, type Dialect } from '@/lib/content/locale';
 import dialectTerms from '@/test/fixtures/dialect-terms.json';
-import {
-  getCardTexts,
-  getIds,
-  getQuestionTexts,
-  getTitleTexts,
-  type TextEntry,
-} from './content-queries';
+import { getIds } from '../support/ids';
+import { getCardTexts, getQuestionTexts, getTitleTexts, type TextEntry } from './content-queries';
 
 /** Returns a pattern that matches `phrase` as whole words, in any case. */
 function createPhrasePattern(phrase: string): RegExp {
@@ -55,12 +50,11 @@ test.each([
   { english: 'fork', north: 'dĩa', south: 'nĩa' },
   { english: 'plate', north: 'đĩa', south: 'dĩa' },
 ])('a $english is $north in the North and $south in the South', ({ english, north, south }) => {
-  const invalidCards = cards
-    .filter((card) => containsPhrase(card.textEn, english))
-    .filter(
-      (card) =>
-        !containsPhrase(card.textViNorth, north) || !containsPhrase(card.textViSouth, south),
-    );
+  const matchingCards = cards.filter((card) => containsPhrase(card.textEn, english));
+  const invalidCards = matchingCards.filter(
+    (card) => !containsPhrase(card.textViNorth, north) || !containsPhrase(card.textViSouth, south),
+  );
 
+  expect(matchingCards).not.toEqual([]);
   expect(getIds(invalidCards)).toEqual([]);
 });

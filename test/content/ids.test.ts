@@ -8,7 +8,8 @@ import {
   topics,
 } from '@/lib/content/library';
 import releasedCardIds from '@/test/fixtures/released-card-ids.json';
-import { findDuplicates, getGridId, getIds } from './content-queries';
+import { getIds } from '../support/ids';
+import { findDuplicates, getGridId } from './content-queries';
 
 const ID_PREFIX_BY_GRID_ID: Record<string, string> = {
   know: 'know-',
@@ -42,7 +43,7 @@ test('every card id starts with the prefix of its grid', () => {
   expect(getIds(invalidCards)).toEqual([]);
 });
 
-test('every card id that the app names exists', () => {
+test('every card id that the app references exists', () => {
   const referencedIds = [...BASIC_NEEDS_CARD_IDS, SAMPLE_CARD_ID];
 
   expect(referencedIds.filter((id) => !cardIds.includes(id))).toEqual([]);

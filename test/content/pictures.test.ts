@@ -2,10 +2,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { cards, parts, subcategories, topics } from '@/lib/content/library';
 import { drawComposition } from '@/scripts/pictures/draw-composition';
-import { listCompositionFiles, loadCompositions } from '@/scripts/pictures/load-compositions';
-import { ART_DIRECTORY, ASSETS_DIRECTORY, COMPOSITIONS_DIRECTORY } from '@/scripts/pictures/paths';
+import { loadCompositions } from '@/scripts/pictures/load-compositions';
+import { listJsonFiles } from '@/scripts/support/json';
+import { ART_DIRECTORY, ASSETS_DIRECTORY, COMPOSITIONS_DIRECTORY } from '@/scripts/support/paths';
 import { expandTemplate } from '@/scripts/pictures/templates';
-import { findDuplicates, getGridId, getIds } from './content-queries';
+import { getIds } from '../support/ids';
+import { findDuplicates, getGridId } from './content-queries';
 
 const MAX_TOTAL_BYTES = 16_000_000;
 const PICTURES_DIRECTORY = path.join(ASSETS_DIRECTORY, 'cards');
@@ -13,7 +15,7 @@ const PICTURES_DIRECTORY = path.join(ASSETS_DIRECTORY, 'cards');
 /** Compositions that the app's code names directly. */
 const APP_COMPOSITION_IDS = ['brand-bird'];
 
-const compositions = loadCompositions(listCompositionFiles(COMPOSITIONS_DIRECTORY));
+const compositions = loadCompositions(listJsonFiles(COMPOSITIONS_DIRECTORY));
 const compositionIds = getIds(compositions);
 const illustratedItems = [...parts, ...subcategories, ...topics, ...cards];
 
@@ -30,7 +32,7 @@ describe('compositions', () => {
     expect(getIds(invalidItems)).toEqual([]);
   });
 
-  test('every composition that the app names exists', () => {
+  test('every composition that the app references exists', () => {
     expect(APP_COMPOSITION_IDS.filter((id) => !compositionIds.includes(id))).toEqual([]);
   });
 

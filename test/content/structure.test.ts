@@ -1,7 +1,8 @@
 import { cards, parts, questionGroups, subcategories, topics } from '@/lib/content/library';
 import type { Card } from '@/lib/content/types';
 import { groupBy } from '@/lib/group-by';
-import { cardFileNames, getGridId, getIds, readContentFile } from './content-queries';
+import { getIds } from '../support/ids';
+import { cardFileNames, getGridId, readContentFile } from './content-queries';
 
 const MAX_TOPIC_CARD_COUNT = 30;
 

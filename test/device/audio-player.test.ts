@@ -1,4 +1,6 @@
-import { advanceTime, createDeviceServices, describeOnPlatform, waitForResult } from './support';
+import { createDeviceServices, waitForResult } from './support';
+import { advanceTime } from '../support/clock';
+import { describeOnPlatform } from '../support/platform';
 import { audioOutput, getActiveSounds } from './mocks/audio-output';
 import {
   getUnreleasedPlayers,
@@ -34,7 +36,7 @@ describe('playing', () => {
     expect(await waitForResult(speaker.play(firstUri))).toBe('finished');
   });
 
-  test('a stop silences the file at once', async () => {
+  test('a stop silences the file immediately', async () => {
     await playFirstFile();
 
     speaker.stop();
@@ -72,7 +74,7 @@ describe('playing', () => {
     expect(getActiveSounds()).toMatchObject([{ source: firstUri, startPositionMs: 0 }]);
   });
 
-  test('a file that starts just as the previous one ends is heard', async () => {
+  test('a file that starts just as the previous one ends is played', async () => {
     await playFirstFile(LOAD_DELAY_MS + DURATION_MS);
 
     speaker.play(secondUri);
@@ -109,7 +111,7 @@ describe('failures', () => {
     expect(getUnreleasedPlayers()).toEqual([]);
   });
 
-  test("a queued error of the previous file is not taken for the next file's", async () => {
+  test('a queued error of the previous file is not attributed to the next file', async () => {
     speaker.play(MISSING_URI);
     await advanceTime(LOAD_DELAY_MS);
 

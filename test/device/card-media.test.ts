@@ -1,10 +1,12 @@
-import { advanceTime, describeOnPlatform, launchStore, recordCard, waitForResult } from './support';
+import { launchStore, recordCard, waitForResult } from './support';
 import { getCard } from '@/lib/content/library';
 import { selectNoticeId, selectPhoto, selectRecording } from '@/lib/store/selectors';
 import { enterBackground } from '@/lib/store/thunks/lifecycle';
 import { replacePhoto } from '@/lib/store/thunks/photos';
 import { playCard } from '@/lib/store/thunks/playback';
 import { startRecording } from '@/lib/store/thunks/recordings';
+import { advanceTime } from '../support/clock';
+import { describeOnPlatform } from '../support/platform';
 import { audioOutput, getActiveSounds } from './mocks/audio-output';
 import { playerModule } from './mocks/audio-player';
 import { getActiveRecorders } from './mocks/audio-recorder';

@@ -1,9 +1,11 @@
-import { advanceTime, describeOnPlatform, launchStore, recordCard } from './support';
+import { launchStore, recordCard } from './support';
 import { cards, getCard } from '@/lib/content/library';
 import { selectRecording } from '@/lib/store/selectors';
 import { enterBackground, enterForeground } from '@/lib/store/thunks/lifecycle';
 import { playCard } from '@/lib/store/thunks/playback';
 import { updateSettings } from '@/lib/store/thunks/settings';
+import { advanceTime } from '../support/clock';
+import { describeOnPlatform } from '../support/platform';
 import { audioOutput, getActiveSounds } from './mocks/audio-output';
 import { pausePlayers, playerModule, resumePlayers } from './mocks/audio-player';
 import { File, fileSystem, Paths } from './mocks/expo-file-system';
@@ -21,13 +23,13 @@ function getRecordingUri(store, card) {
   return recording && new File(Paths.document, recording.filePath).uri;
 }
 
-async function launchInVietnamese() {
+async function launchVietnameseStore() {
   const store = await launchStore();
   store.dispatch(updateSettings({ language: 'vi' }));
   return store;
 }
 
-async function launchWithRecording() {
+async function launchStoreWithRecording() {
   const store = await launchStore();
   await recordCard(store, WATER_CARD.id);
   return store;
@@ -46,7 +48,7 @@ describe('200 taps across 50 recorded cards and 25 spoken ones', () => {
     for (const card of tappedCards) await tapCard(store, card);
   });
 
-  test('each tap is heard once, in order', () => {
+  test('each tap plays once, in order', () => {
     expect(audioOutput.sounds.map((sound) => sound.source)).toEqual(expectedSources);
   });
 
@@ -65,7 +67,7 @@ describe('200 taps across 50 recorded cards and 25 spoken ones', () => {
 
 test('after recording, leaving and returning, the first tap is on the loudspeaker', async () => {
   audioOutput.isSilentSwitchOn = true;
-  const store = await launchWithRecording();
+  const store = await launchStoreWithRecording();
   store.dispatch(enterBackground());
   store.dispatch(enterForeground());
 
@@ -77,7 +79,7 @@ test('after recording, leaving and returning, the first tap is on the loudspeake
 });
 
 test('a recording that was playing does not resume on return to the foreground', async () => {
-  const store = await launchWithRecording();
+  const store = await launchStoreWithRecording();
   await tapCard(store, WATER_CARD);
   pausePlayers();
   store.dispatch(enterBackground());
@@ -92,7 +94,7 @@ describe('a tap on a card whose recording is corrupt', () => {
   let store;
 
   beforeEach(async () => {
-    store = await launchWithRecording();
+    store = await launchStoreWithRecording();
     fileSystem.files.get(getRecordingUri(store, WATER_CARD)).isCorrupt = true;
     await tapCard(store, WATER_CARD);
   });
@@ -109,14 +111,14 @@ describe('a tap on a card whose recording is corrupt', () => {
 test("without a Vietnamese voice, the phone's English voice does not read the card", async () => {
   speechEngine.voices = speechEngine.voices.filter((voice) => voice.language === 'en-US');
 
-  await tapCard(await launchInVietnamese(), WATER_CARD);
+  await tapCard(await launchVietnameseStore(), WATER_CARD);
 
   expect(audioOutput.sounds).toEqual([]);
 });
 
 describeOnPlatform('ios', () => {
   test('a tap during a phone call keeps the recording', async () => {
-    const store = await launchWithRecording();
+    const store = await launchStoreWithRecording();
     audioOutput.isInCall = true;
 
     await tapCard(store, WATER_CARD);
@@ -124,8 +126,8 @@ describeOnPlatform('ios', () => {
     expect(selectRecording(store.getState(), WATER_CARD.id)).toBeDefined();
   });
 
-  test('a chosen voice that is no longer installed gives way to an installed one', async () => {
-    const store = await launchInVietnamese();
+  test('a chosen voice that is no longer installed falls back to an installed one', async () => {
+    const store = await launchVietnameseStore();
     store.dispatch(updateSettings({ voiceIds: { en: null, 'vi-N': 'removed', 'vi-S': null } }));
 
     await tapCard(store, WATER_CARD);
@@ -136,16 +138,16 @@ describeOnPlatform('ios', () => {
 
 describeOnPlatform('android', () => {
   test('the on-device voice speaks when a network voice is listed first', async () => {
-    await tapCard(await launchInVietnamese(), WATER_CARD);
+    await tapCard(await launchVietnameseStore(), WATER_CARD);
 
     expect(getActiveSounds()).toMatchObject([{ voiceId: 'vi-vn-x-gft-local' }]);
   });
 
-  test('a second voice takes over the tap when the first has no data', async () => {
+  test('a second voice speaks the same tap when the first has no data', async () => {
     speechEngine.voices = [...speechEngine.voices, createSystemVoice('vi-vn-x-vic-local', 'vi-VN')];
     speechEngine.failingVoiceIds = ['vi-vn-x-gft-local'];
 
-    await tapCard(await launchInVietnamese(), WATER_CARD);
+    await tapCard(await launchVietnameseStore(), WATER_CARD);
 
     expect(getActiveSounds()).toMatchObject([{ voiceId: 'vi-vn-x-vic-local' }]);
   });

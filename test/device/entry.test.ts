@@ -10,13 +10,13 @@ jest.mock('@/components/app-root', () => ({ App: () => null }));
 
 // The entry runs once, so its calls are copied before the mocks are cleared for each test.
 jest.requireActual('@/index');
-const [holdCallIndex] = preventAutoHideAsync.mock.invocationCallOrder;
+const [preventAutoHideCallIndex] = preventAutoHideAsync.mock.invocationCallOrder;
 const [registerCallIndex] = registerRootComponent.mock.invocationCallOrder;
 const hideCallCount = hide.mock.calls.length;
 const [[renderRoot]] = registerRootComponent.mock.calls;
 
-test('the splash screen is held before the root component is registered', () => {
-  expect(holdCallIndex).toBeLessThan(registerCallIndex);
+test('auto-hide of the splash screen is prevented before the root component is registered', () => {
+  expect(preventAutoHideCallIndex).toBeLessThan(registerCallIndex);
 });
 
 test('the entry leaves hiding the splash screen to the app', () => {
@@ -30,7 +30,7 @@ test("the root component is the app with the phone's services", () => {
   expect(props.services.system).toBe(deviceSystem);
 });
 
-// The speaker remembers that its engine once worked, which a recreated Android activity needs.
+// The speaker records that its engine has started, which a recreated Android activity needs.
 test('a root component that is mounted again gets the same services', () => {
   expect(renderRoot().props.services).toBe(renderRoot().props.services);
 });

@@ -47,7 +47,7 @@ test('a failed write rejects', async () => {
   await expect(keyValueStore.setItem('settings', '{}')).rejects.toThrow();
 });
 
-test('an unreadable row rejects the read, so that it is not taken for an absent one', async () => {
+test('an unreadable row rejects the read, so that it is not treated as absent', async () => {
   storeLargeLibrary();
   nativeStorage.unreadableKeys = ['key-3000'];
 

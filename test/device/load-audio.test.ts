@@ -1,4 +1,6 @@
-import { advanceTime, createDeviceServices, describeOnPlatform, waitForResult } from './support';
+import { createDeviceServices, waitForResult } from './support';
+import { advanceTime } from '../support/clock';
+import { describeOnPlatform } from '../support/platform';
 import { audioOutput, getActiveSounds } from './mocks/audio-output';
 import { getUnreleasedPlayers, LOAD_DELAY_MS, playerModule } from './mocks/audio-player';
 import { createCacheFile } from './mocks/expo-file-system';

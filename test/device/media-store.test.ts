@@ -1,4 +1,5 @@
-import { createDeviceServices, describeOnPlatform, waitForResult } from './support';
+import { createDeviceServices, waitForResult } from './support';
+import { describeOnPlatform } from '../support/platform';
 import {
   clearCache,
   createCacheFile,
@@ -136,7 +137,7 @@ describe('space', () => {
 });
 
 describeOnPlatform('ios', () => {
-  test('free space that cannot be read is not taken for a full disk', () => {
+  test('free space that cannot be read is not treated as a full disk', () => {
     fileSystem.freeBytes = null;
 
     expect(mediaStore.hasFreeSpace()).toBe(true);

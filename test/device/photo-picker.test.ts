@@ -1,4 +1,5 @@
-import { createDeviceServices, describeOnPlatform } from './support';
+import { createDeviceServices } from './support';
+import { describeOnPlatform } from '../support/platform';
 import {
   createCacheFile,
   fileSystem,
@@ -31,7 +32,7 @@ describe('permissions', () => {
     expect(await photoPicker.takePhoto()).toMatchObject({ status: 'picked' });
   });
 
-  test('a refused camera prompt is reported as denied', async () => {
+  test('a denied camera prompt is reported as denied', async () => {
     imagePicker.cameraPromptAnswer = 'denied';
 
     expect(await photoPicker.takePhoto()).toEqual({ status: 'denied' });
@@ -80,7 +81,7 @@ describe('encoding', () => {
     expect(readValidFile(uri)).toMatchObject({ format: 'jpeg', compress: 0.8 });
   });
 
-  test('a photo that needs no resizing still loses its location', async () => {
+  test('a photo that needs no resizing has its location removed', async () => {
     const { uri } = await pickPhoto({ width: 100, height: 50, location: [10.8, 106.7] });
 
     expect(readValidFile(uri)).not.toHaveProperty('location');

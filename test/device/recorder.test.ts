@@ -1,4 +1,6 @@
-import { advanceTime, createDeviceServices, describeOnPlatform } from './support';
+import { createDeviceServices } from './support';
+import { advanceTime } from '../support/clock';
+import { describeOnPlatform } from '../support/platform';
 import { getActiveRecorders, recorderModule } from './mocks/audio-recorder';
 import { microphonePrompt } from './mocks/expo-audio';
 import { readValidFile } from './mocks/expo-file-system';
@@ -147,7 +149,7 @@ describe.each(['prepare', 'record', 'stop'])('after a failure to %s', (failingSt
 });
 
 describeOnPlatform('ios', () => {
-  test('the recording mode encloses the whole life of the recorder', async () => {
+  test('the recording mode encloses the lifetime of the recorder', async () => {
     await recordFile();
 
     expect(recorderModule.steps).toEqual([

@@ -1,9 +1,9 @@
 import './mocks/register-mocks';
-import { Platform } from 'react-native';
 import { createDeviceServices } from '@/lib/device/device-services';
 import { createAppStore } from '@/lib/store/store';
 import { launchApp } from '@/lib/store/thunks/lifecycle';
 import { startRecording, stopRecording } from '@/lib/store/thunks/recordings';
+import { advanceTime } from '../support/clock';
 
 const MAX_WAIT_MS = 20_000;
 
@@ -15,15 +15,6 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.clearAllTimers());
-
-/** Declares the tests of `declareTests` for one platform only. */
-export function describeOnPlatform(platform, declareTests) {
-  if (Platform.OS === platform) describe(`on ${platform}`, declareTests);
-}
-
-export function advanceTime(durationMs) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
 
 /** Advances the fake clock until `promise` settles, then settles as it does. */
 export async function waitForResult(promise) {

@@ -1,9 +1,13 @@
-import { createDeviceServices, describeOnPlatform } from './support';
+import { createDeviceServices } from './support';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance } from 'react-native';
 import appConfig from '@/app.config';
+import { describeOnPlatform } from '../support/platform';
+
+// A native build embeds the app config, which jest-expo leaves empty.
+jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('@/app.config').default }));
 
 let system;
 

@@ -1,5 +1,6 @@
-import { createDeviceServices, describeOnPlatform } from './support';
+import { createDeviceServices } from './support';
 import { reloadAppAsync } from 'expo';
+import { describeOnPlatform } from '../support/platform';
 import { createSystemVoice, speechEngine } from './mocks/expo-speech';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn(async () => {}) }));

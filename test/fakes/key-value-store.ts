@@ -5,15 +5,15 @@
 export function createFakeKeyValueStore(initialValues = {}) {
   let memory = new Map(Object.entries(initialValues));
 
-  function persist() {
-    if (store.failsWrites) throw new Error('Failed to write the manifest');
+  function persistValues() {
+    if (store.failsToWrite) throw new Error('Failed to write the manifest');
     store.disk = new Map(memory);
   }
 
   const store = {
-    /** What a restart finds. */
+    /** The persisted values, which `restart` reloads. */
     disk: new Map(memory),
-    failsWrites: false,
+    failsToWrite: false,
     /** Keys whose read rejects the whole batch. */
     unreadableKeys: new Set(),
 
@@ -27,11 +27,11 @@ export function createFakeKeyValueStore(initialValues = {}) {
     },
     async setItem(key, value) {
       memory.set(key, value);
-      persist();
+      persistValues();
     },
     async removeItem(key) {
       memory.delete(key);
-      persist();
+      persistValues();
     },
     listKeys: async () => [...memory.keys()],
   };

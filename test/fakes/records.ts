@@ -40,3 +40,7 @@ export function createServicesWithRecords(records, options = {}) {
   }
   return services;
 }
+
+export function createServicesWithSettings(settings, otherRecords = []) {
+  return createServicesWithRecords([createSettingsRecord(settings), ...otherRecords]);
+}

@@ -1,9 +1,9 @@
-import { enterBackground, enterForeground, unlockAdultMode } from '@/lib/store/thunks/lifecycle';
-import { advanceTime, launchStore } from '../support/store';
+import { enterBackground, unlockAdultMode } from '@/lib/store/thunks/lifecycle';
+import { advanceTime } from '../support/clock';
+import { ADULT_LOCK_TIMEOUT_MS } from '../support/constants';
+import { launchStore, suspendStore } from '../support/store';
 
-const MINUTE_MS = 60_000;
-
-async function launchUnlocked() {
+async function launchUnlockedStore() {
   const app = await launchStore();
   await app.dispatch(unlockAdultMode());
   return app;
@@ -13,38 +13,32 @@ function isUnlocked({ store }) {
   return store.getState().session.isAdultUnlocked;
 }
 
-async function leaveAndReturn(app, durationMs) {
-  await app.dispatch(enterBackground());
-  await advanceTime(durationMs);
-  await app.dispatch(enterForeground());
-}
-
 test('five minutes in the background lock adult mode', async () => {
-  const app = await launchUnlocked();
-  await leaveAndReturn(app, 5 * MINUTE_MS);
+  const app = await launchUnlockedStore();
+  await suspendStore(app, ADULT_LOCK_TIMEOUT_MS);
 
   expect(isUnlocked(app)).toBe(false);
 });
 
-test('shorter periods in the background do not add up', async () => {
-  const app = await launchUnlocked();
-  await leaveAndReturn(app, 5 * MINUTE_MS - 1);
-  await leaveAndReturn(app, 5 * MINUTE_MS - 1);
+test('shorter periods in the background do not accumulate', async () => {
+  const app = await launchUnlockedStore();
+  await suspendStore(app, ADULT_LOCK_TIMEOUT_MS - 1);
+  await suspendStore(app, ADULT_LOCK_TIMEOUT_MS - 1);
 
   expect(isUnlocked(app)).toBe(true);
 });
 
-test("the inactive state on iOS's way back does not restart the five minutes", async () => {
-  const app = await launchUnlocked();
+test('the inactive state that precedes the foreground on iOS does not restart the five minutes', async () => {
+  const app = await launchUnlockedStore();
   await app.dispatch(enterBackground());
-  await advanceTime(5 * MINUTE_MS);
-  await leaveAndReturn(app, 0);
+  await advanceTime(ADULT_LOCK_TIMEOUT_MS);
+  await suspendStore(app);
 
   expect(isUnlocked(app)).toBe(false);
 });
 
 test('a restart locks adult mode', async () => {
-  const app = await launchUnlocked();
+  const app = await launchUnlockedStore();
 
   expect(isUnlocked(await app.restart())).toBe(false);
 });

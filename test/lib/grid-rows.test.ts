@@ -1,14 +1,11 @@
 import { buildGridRows, getSetCards } from '@/lib/content/grid-rows';
 import { cards, findCards, questionGroups } from '@/lib/content/library';
+import { getIds } from '../support/ids';
 
 const COLUMN_COUNTS = [1, 2, 3, 4, 5, 6];
 
 function getRowCards(row) {
   return row.type === 'cards' ? row.cards : row.groups.flatMap((group) => group.cards);
-}
-
-function getIds(items) {
-  return items.map(({ id }) => id);
 }
 
 test('a topic fills its rows, and the next topic starts a new row', () => {

@@ -1,12 +1,9 @@
 import { cards } from '@/lib/content/library';
 import { createCardSearch } from '@/lib/content/search';
+import { getIds } from '../support/ids';
 
 const searchVietnamese = createCardSearch(cards, 'vi');
 const searchEnglish = createCardSearch(cards, 'en');
-
-function getIds(foundCards) {
-  return foundCards.map((card) => card.id);
-}
 
 /** Searches cards with the given sentences, and returns the matching sentences in rank order. */
 function searchSentences(sentences, query) {

@@ -28,11 +28,11 @@ describe('a set name', () => {
     ['upper case', 'BÀI 1'],
     ['inner spaces', 'Bài  1'],
     ['Unicode form', 'Bài 1'.normalize('NFD')],
-  ])('clashes with one that differs only in %s', (_title, name) => {
+  ])('conflicts with one that differs only in %s', (_title, name) => {
     expect(getNameError(name, ['Other', 'Bài 1'])).toBe('nameUsed');
   });
 
-  test.each(['Bè', 'Be'])('%s does not clash with Bé', (name) => {
+  test.each(['Bè', 'Be'])('%s does not conflict with Bé', (name) => {
     expect(getNameError(name, ['Bé'])).toBeNull();
   });
 });
@@ -42,13 +42,13 @@ describe('a copy name', () => {
     expect(createCopyName('Bài 1', 'bản sao', ['Bài 1'])).toBe('Bài 1 (bản sao)');
   });
 
-  test('takes the first free number, ignoring case', () => {
+  test('takes the first unused number, ignoring case', () => {
     const usedNames = ['Meals', 'MEALS (COPY)', 'Meals (copy 2)', 'Meals (copy 4)'];
 
     expect(createCopyName('Meals', 'copy', usedNames)).toBe('Meals (copy 3)');
   });
 
-  test('cuts a long name between code points', () => {
+  test('truncates a long name between code points', () => {
     expect(createCopyName('🐦'.repeat(40), 'copy', [])).toBe(`${'🐦'.repeat(33)} (copy)`);
   });
 

@@ -2,11 +2,12 @@ import { cards } from '@/lib/content/library';
 import { selectActiveSet, selectSets, selectVisibleCards } from '@/lib/store/selectors';
 import { deleteSet, duplicateSet, saveSet } from '@/lib/store/thunks/sets';
 import { createServicesWithRecords, createSetRecord, createSettingsRecord } from '../fakes/records';
-import { advanceTime, launchStore } from '../support/store';
+import { advanceTime } from '../support/clock';
+import { launchStore } from '../support/store';
 
 const CARD_IDS = ['want-water', 'card-of-another-release'];
 
-function launchWithSets(setCount, activeSetId = null) {
+function launchStoreWithSets(setCount, activeSetId = null) {
   const sets = Array.from({ length: setCount }, (_, index) =>
     createSetRecord(`set-${index + 1}`, `Lesson ${index + 1}`, CARD_IDS),
   );
@@ -40,7 +41,7 @@ test('an edited set keeps its position and its creation time', async () => {
 });
 
 test('a duplicate has the same cards, including unknown ones, under a copy name', async () => {
-  const app = await launchWithSets(1);
+  const app = await launchStoreWithSets(1);
   await app.dispatch(duplicateSet(getSets(app)[0], 'copy'));
 
   expect(app.getRecords().sets['uuid-1']).toMatchObject({
@@ -50,15 +51,16 @@ test('a duplicate has the same cards, including unknown ones, under a copy name'
 });
 
 test('a double tap on Duplicate never stores one name twice', async () => {
-  const app = await launchWithSets(1);
-  const duplicate = () => app.store.dispatch(duplicateSet(app.getRecords().sets['set-1'], 'copy'));
-  await Promise.all([duplicate(), duplicate()]);
+  const app = await launchStoreWithSets(1);
+  const dispatchDuplicate = () =>
+    app.store.dispatch(duplicateSet(app.getRecords().sets['set-1'], 'copy'));
+  await Promise.all([dispatchDuplicate(), dispatchDuplicate()]);
 
   expect(getSetNames(app).sort()).toEqual(['Lesson 1', 'Lesson 1 (copy 2)', 'Lesson 1 (copy)']);
 });
 
 test('deleting the active set returns to all cards', async () => {
-  const app = await launchWithSets(2, 'set-1');
+  const app = await launchStoreWithSets(2, 'set-1');
   await app.dispatch(deleteSet(getSets(app)[0]));
 
   expect(selectVisibleCards(app.store.getState())).toEqual(cards);
@@ -66,15 +68,15 @@ test('deleting the active set returns to all cards', async () => {
 });
 
 test('deleting another set keeps the active one', async () => {
-  const app = await launchWithSets(2, 'set-1');
+  const app = await launchStoreWithSets(2, 'set-1');
   await app.dispatch(deleteSet(getSets(app)[1]));
 
   expect(selectActiveSet(app.store.getState()).id).toBe('set-1');
 });
 
 test('a failed delete keeps the set active, with a notice', async () => {
-  const app = await launchWithSets(1, 'set-1');
-  app.keyValueStore.failsWrites = true;
+  const app = await launchStoreWithSets(1, 'set-1');
+  app.keyValueStore.failsToWrite = true;
   await app.dispatch(deleteSet(getSets(app)[0]));
 
   expect(selectActiveSet(app.store.getState()).id).toBe('set-1');
@@ -82,7 +84,7 @@ test('a failed delete keeps the set active, with a notice', async () => {
 });
 
 test('an active set id without a set shows all cards', async () => {
-  const app = await launchWithSets(1, 'deleted-set');
+  const app = await launchStoreWithSets(1, 'deleted-set');
 
   expect(selectVisibleCards(app.store.getState())).toEqual(cards);
 });
@@ -91,7 +93,7 @@ describe('the limit of 200 sets', () => {
   const draft = { id: 'new', name: 'New', cardIds: CARD_IDS };
 
   test('allows the 200th', async () => {
-    const app = await launchWithSets(199);
+    const app = await launchStoreWithSets(199);
 
     expect(await app.store.dispatch(saveSet(draft))).toBe(true);
   });
@@ -99,8 +101,8 @@ describe('the limit of 200 sets', () => {
   test.each([
     ['a new set', () => saveSet(draft)],
     ['a duplicate', (app) => duplicateSet(getSets(app)[0], 'copy')],
-  ])('refuses %s as the 201st, with a notice', async (_title, createAction) => {
-    const app = await launchWithSets(200);
+  ])('rejects %s as the 201st, with a notice', async (_title, createAction) => {
+    const app = await launchStoreWithSets(200);
 
     expect(await app.store.dispatch(createAction(app))).toBe(false);
     expect(app.getNoticeId()).toBe('setLimit');
@@ -108,7 +110,7 @@ describe('the limit of 200 sets', () => {
   });
 
   test('holds when two sets are saved at the same time', async () => {
-    const app = await launchWithSets(199);
+    const app = await launchStoreWithSets(199);
     await Promise.all(
       ['a', 'b'].map((id) => app.store.dispatch(saveSet({ ...draft, id, name: id }))),
     );
@@ -117,7 +119,7 @@ describe('the limit of 200 sets', () => {
   });
 
   test('still allows editing a set', async () => {
-    const app = await launchWithSets(200);
+    const app = await launchStoreWithSets(200);
     await app.dispatch(saveSet({ ...draft, id: 'set-1' }));
 
     expect(getSetNames(app)).toContain('New');

@@ -1,9 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import en from '@/lib/i18n/en.json';
 import vi from '@/lib/i18n/vi.json';
+import { readSourceFiles } from '../support/source-files';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const PLURAL_SUFFIX = /_(one|other)$/;
 
 function flattenCatalog(catalog, prefix = '') {
@@ -28,17 +26,6 @@ function findKeys(catalog, isMatch) {
 
 function getPlaceholders(message) {
   return (message.match(/{{.*?}}/g) ?? []).sort();
-}
-
-function readSource() {
-  return ['app', 'components', 'lib']
-    .map((directory) => path.join(ROOT_DIRECTORY, directory))
-    .flatMap((directory) =>
-      readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name)),
-    )
-    .filter((filePath) => /\.tsx?$/.test(filePath))
-    .map((filePath) => readFileSync(filePath, 'utf8'))
-    .join('\n');
 }
 
 /** A key is used as a literal, or by a template whose variable part is a literal in the source. */
@@ -67,7 +54,8 @@ test('each message has the same number of paragraphs in both languages', () => {
 });
 
 test('the source uses every key', () => {
-  const isUsed = createUsageCheck(readSource());
+  const sourceFiles = readSourceFiles(['app', 'components', 'lib']);
+  const isUsed = createUsageCheck(sourceFiles.map(({ text }) => text).join('\n'));
 
   expect(findKeys(en, (_message, key) => !isUsed(key.replace(PLURAL_SUFFIX, '')))).toEqual([]);
 });

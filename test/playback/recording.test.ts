@@ -1,13 +1,11 @@
 import { enterBackground, enterForeground } from '@/lib/store/thunks/lifecycle';
 import { cancelRecording, startRecording, stopRecording } from '@/lib/store/thunks/recordings';
-import { createRecordingRecord, createServicesWithRecords } from '../fakes/records';
-import { advanceTime, createDeferred, launchStore } from '../support/store';
+import { createRecordingRecord } from '../fakes/records';
+import { advanceTime } from '../support/clock';
+import { createDeferred } from '../support/promises';
+import { launchStore, launchStoreWithRecording } from '../support/store';
 
 const OLD_RECORDING = createRecordingRecord('want-water').data;
-
-function launchWithRecording() {
-  return launchStore(createServicesWithRecords([createRecordingRecord('want-water')]));
-}
 
 function getRecording(app) {
   return app.getRecords().recordings['want-water:en'];
@@ -35,7 +33,7 @@ test('a session passes through starting, recording and saving', async () => {
 });
 
 test('starting a recording stops playback', async () => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   await app.tapCard('want-water');
   await app.dispatch(startRecording('want-water'));
 
@@ -67,7 +65,7 @@ test.each([
   ['leaving the app', 4000, (app) => app.dispatch(enterBackground())],
   ['the platform', 4000, (app) => app.recorder.startRecording.mock.lastCall[1]()],
 ])('a recording ended by %s replaces the old one', async (_title, durationMs, endRecording) => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   jest.spyOn(app.recorder, 'startRecording');
   await app.dispatch(startRecording('want-water'));
   await advanceTime(durationMs);
@@ -124,7 +122,7 @@ test.each([
 ])(
   '%s keeps the old recording, with a notice',
   async (_title, durationMs, injectFault, noticeId) => {
-    const app = await launchWithRecording();
+    const app = await launchStoreWithRecording();
     injectFault(app);
     await app.recordCard('want-water', durationMs);
 
@@ -135,7 +133,7 @@ test.each([
 );
 
 test('cancelling keeps the old recording, without a notice', async () => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   await app.dispatch(startRecording('want-water'));
   await advanceTime(3000);
   await app.dispatch(cancelRecording());
@@ -146,15 +144,15 @@ test('cancelling keeps the old recording, without a notice', async () => {
 });
 
 test('a recording is saved when its first load times out while the app is suspended', async () => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   jest.spyOn(app.speaker, 'loadAudio').mockResolvedValueOnce({ status: 'unavailable' });
   await app.recordCard('want-water', 3000);
 
   expect(getRecording(app).durationMs).toBe(3000);
 });
 
-test('a second start and a second stop do not disturb the recording', async () => {
-  const app = await launchWithRecording();
+test('a second start and a second stop do not affect the recording', async () => {
+  const app = await launchStoreWithRecording();
   await app.dispatch(startRecording('want-water'));
   await advanceTime(1000);
   await app.dispatch(startRecording('thing-bowl'));
@@ -189,7 +187,7 @@ test('recording works after the permission is granted in system settings', async
 
 describe('while the permission prompt is open', () => {
   async function openPrompt() {
-    const app = await launchWithRecording();
+    const app = await launchStoreWithRecording();
     const prompt = createDeferred();
     app.recorder.hasPermission = prompt.promise;
     jest.spyOn(app.recorder, 'startRecording');

@@ -2,14 +2,11 @@ import { cards, getCard, getQuestionGroup } from '@/lib/content/library';
 import { enterBackground, enterForeground } from '@/lib/store/thunks/lifecycle';
 import { playCard, playQuestion, previewSentence } from '@/lib/store/thunks/playback';
 import { updateSettings } from '@/lib/store/thunks/settings';
-import { createRecordingRecord, createServicesWithRecords } from '../fakes/records';
-import { advanceTime, createDeferred, launchStore } from '../support/store';
+import { advanceTime } from '../support/clock';
+import { createDeferred } from '../support/promises';
+import { launchStore, launchStoreWithRecording } from '../support/store';
 
 const WATER_CARD = getCard('want-water');
-
-function launchWithRecording(locale = 'en') {
-  return launchStore(createServicesWithRecords([createRecordingRecord('want-water', locale)]));
-}
 
 function getCallTypes({ speaker }) {
   return speaker.calls.map(({ type }) => type);
@@ -38,7 +35,7 @@ test.each([
   ['speak', 'thing-bowl'],
   ['play', 'want-water'],
 ])('a tap calls stop, then %s, before any state change', async (callType, cardId) => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   const callTypesAtStateChanges = [];
   app.store.subscribe(() => callTypesAtStateChanges.push(getCallTypes(app)));
   app.store.dispatch(playCard(getCard(cardId)));
@@ -66,7 +63,7 @@ test.each([
   ['vi-N', 'speak'],
   ['en', 'speak'],
 ])('a card with a Southern recording, tapped in %s, calls only %s', async (locale, callType) => {
-  const app = await launchWithRecording('vi-S');
+  const app = await launchStoreWithRecording('vi-S');
   await app.setLocale(locale);
   await app.tapCard('want-water');
   await advanceTime(5000);
@@ -108,7 +105,7 @@ test('taps store nothing', async () => {
 });
 
 test('with sound off, a tap highlights and makes no sound', async () => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   await app.dispatch(updateSettings({ soundOn: false }));
   app.speaker.calls.length = 0;
   await app.tapCard('thing-bowl');
@@ -121,8 +118,8 @@ test('with sound off, a tap highlights and makes no sound', async () => {
 test.each([
   ['Sound off', updateSettings({ soundOn: false })],
   ['leaving the app', enterBackground()],
-])('%s stops playback at once and releases the player', async (_description, action) => {
-  const app = await launchWithRecording();
+])('%s stops playback immediately and releases the player', async (_description, action) => {
+  const app = await launchStoreWithRecording();
   await app.tapCard('want-water');
   app.store.dispatch(action);
 
@@ -130,7 +127,7 @@ test.each([
   expect(app.speaker.releasePlayer).toHaveBeenCalledTimes(1);
 });
 
-test('the first tap after a return is heard while the voices are queried again', async () => {
+test('the first tap after a return is spoken while the voices are queried again', async () => {
   const app = await launchStore();
   await app.dispatch(enterBackground());
   app.speaker.voices = createDeferred().promise;
@@ -144,7 +141,7 @@ test.each([
   ['another tap', playCard(getCard('thing-bowl')), ['This is a bowl.']],
   ['Sound off', updateSettings({ soundOn: false }), []],
 ])('a recording that fails after %s is not spoken', async (_description, action, expectedTexts) => {
-  const app = await launchWithRecording();
+  const app = await launchStoreWithRecording();
   const playback = createDeferred();
   app.speaker.play = () => playback.promise;
   await app.tapCard('want-water');

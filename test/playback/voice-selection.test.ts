@@ -3,12 +3,18 @@ import { enterBackground, enterForeground } from '@/lib/store/thunks/lifecycle';
 import { updateSettings } from '@/lib/store/thunks/settings';
 import { createFakeServices } from '../fakes/services';
 import { createVoice, ENGLISH_VOICE } from '../fakes/speaker';
-import { advanceTime, createDeferred, launchStore } from '../support/store';
+import { advanceTime } from '../support/clock';
+import { createDeferred } from '../support/promises';
+import { launchStore } from '../support/store';
 
 const [GFT, VIC, VIE, VIF] = ['gft', 'vic', 'vie', 'vif'].map((name) => `vi-vn-x-${name}-local`);
 const NOVELTY_VOICE = { ...createVoice('bubbles', 'en'), isAutomaticCandidate: false };
 
-async function launchWithVoices(vietnameseIds, chosenIds = {}, englishVoices = [ENGLISH_VOICE]) {
+async function launchStoreWithVoices(
+  vietnameseIds,
+  chosenIds = {},
+  englishVoices = [ENGLISH_VOICE],
+) {
   const services = createFakeServices({ deviceLanguage: 'vi' });
   services.speaker.voices = [...englishVoices, ...vietnameseIds.map((id) => createVoice(id, 'vi'))];
   const app = await launchStore(services);
@@ -41,7 +47,7 @@ test.each([
   ['gft chosen for Southern', [GFT, VIC, VIF], { 'vi-S': GFT }, VIC, GFT],
   ['one voice chosen for both', [GFT, VIF], { 'vi-N': GFT, 'vi-S': GFT }, GFT, GFT],
 ])('with %s, each dialect gets its voice', async (_title, ids, chosenIds, northId, southId) => {
-  const app = await launchWithVoices(ids, chosenIds);
+  const app = await launchStoreWithVoices(ids, chosenIds);
 
   expect(await tapAndGetVoiceIds(app, 'vi-N')).toEqual([northId]);
   expect(await tapAndGetVoiceIds(app, 'vi-S')).toEqual([southId]);
@@ -49,14 +55,14 @@ test.each([
 });
 
 test('Automatic passes only the language when no voice is a candidate', async () => {
-  const app = await launchWithVoices([], {}, [NOVELTY_VOICE]);
+  const app = await launchStoreWithVoices([], {}, [NOVELTY_VOICE]);
 
   expect(await tapAndGetVoiceIds(app, 'en')).toEqual([undefined]);
 });
 
 test('each locale keeps its chosen voice after a restart', async () => {
   const chosenIds = { en: NOVELTY_VOICE.id, 'vi-N': VIE, 'vi-S': VIC };
-  const firstApp = await launchWithVoices([GFT, VIC, VIE, VIF], chosenIds, [
+  const firstApp = await launchStoreWithVoices([GFT, VIC, VIE, VIF], chosenIds, [
     ENGLISH_VOICE,
     NOVELTY_VOICE,
   ]);
@@ -68,38 +74,38 @@ test('each locale keeps its chosen voice after a restart', async () => {
 });
 
 test.each([
-  ['is gone', 'removed-voice'],
+  ['is uninstalled', 'removed-voice'],
   ['speaks another language', ENGLISH_VOICE.id],
-])('a chosen voice that %s is replaced, and the status says so', async (_title, chosenId) => {
-  const app = await launchWithVoices([GFT, VIC], { 'vi-N': chosenId });
+])('a chosen voice that %s is replaced, and the status reports it', async (_title, chosenId) => {
+  const app = await launchStoreWithVoices([GFT, VIC], { 'vi-N': chosenId });
 
   expect(await tapAndGetVoiceIds(app)).toEqual([GFT]);
   expect(getVoiceStatus(app)).toBe('replaced');
 });
 
 describe('a chosen voice that reports an error', () => {
-  async function launchWithFailingVoice() {
-    const app = await launchWithVoices([GFT, VIC, VIF], { 'vi-N': VIC });
+  async function launchStoreWithFailingVoice() {
+    const app = await launchStoreWithVoices([GFT, VIC, VIF], { 'vi-N': VIC });
     app.speaker.failingVoiceIds.add(VIC);
     return app;
   }
 
-  test('is replaced for the same tap, and the status says so', async () => {
-    const app = await launchWithFailingVoice();
+  test('is replaced for the same tap, and the status reports it', async () => {
+    const app = await launchStoreWithFailingVoice();
 
     expect(await tapAndGetVoiceIds(app)).toEqual([VIC, GFT]);
     expect(getVoiceStatus(app)).toBe('replaced');
   });
 
   test('is not tried again on the next tap', async () => {
-    const app = await launchWithFailingVoice();
+    const app = await launchStoreWithFailingVoice();
     await tapAndGetVoiceIds(app);
 
     expect(await tapAndGetVoiceIds(app)).toEqual([GFT]);
   });
 
   test('speaks again once it works after a return to the app', async () => {
-    const app = await launchWithFailingVoice();
+    const app = await launchStoreWithFailingVoice();
     await tapAndGetVoiceIds(app);
     await app.dispatch(enterBackground());
     app.speaker.failingVoiceIds.clear();
@@ -109,8 +115,8 @@ describe('a chosen voice that reports an error', () => {
   });
 });
 
-test('when every voice fails, each tap still tries one, and the status says so', async () => {
-  const app = await launchWithVoices([GFT, VIF]);
+test('when every voice fails, each tap still tries one, and the status reports it', async () => {
+  const app = await launchStoreWithVoices([GFT, VIF]);
   app.speaker.failingVoiceIds = new Set([GFT, VIF]);
 
   expect(new Set(await tapAndGetVoiceIds(app))).toEqual(new Set([GFT, VIF]));
@@ -119,7 +125,7 @@ test('when every voice fails, each tap still tries one, and the status says so',
 });
 
 test('a voice that works again after every voice failed is no longer reported as failing', async () => {
-  const app = await launchWithVoices([GFT]);
+  const app = await launchStoreWithVoices([GFT]);
   app.speaker.failingVoiceIds.add(GFT);
   await tapAndGetVoiceIds(app);
   app.speaker.speak = async () => 'finished';
@@ -129,7 +135,7 @@ test('a voice that works again after every voice failed is no longer reported as
 });
 
 test('an error that arrives after Sound off is not retried', async () => {
-  const app = await launchWithVoices([GFT, VIF]);
+  const app = await launchStoreWithVoices([GFT, VIF]);
   const utterance = createDeferred();
   const speak = jest.spyOn(app.speaker, 'speak').mockReturnValue(utterance.promise);
   await app.tapCard('want-water');

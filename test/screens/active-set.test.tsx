@@ -1,13 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 import { cards } from '@/lib/content/library';
 import { createSetRecord, createSettingsRecord } from '../fakes/records';
-import { openAdultMenu, press, restartApp, typeText } from '../support/app';
-import { getButton, getGridCardIds, renderAppWithRecords } from '../support/cards-and-sets';
+import { renderAppWithRecords, restartApp } from '../support/app';
+import { pressControl, typeText } from '../support/input';
+import { openAdultMenu } from '../support/navigation';
+import { getButton, getGridCardIds } from '../support/queries';
 
-const EMPTY_PART = 'No cards from this part in this set';
+const EMPTY_PART_TEXT = 'No cards from this part in this set';
 const LESSON_ACTIVE = createSettingsRecord({ activeSetId: 'lesson' });
 
-function renderWithActiveSet(cardIds, name = 'Lesson 1') {
+function renderAppWithActiveSet(cardIds, name = 'Lesson 1') {
   return renderAppWithRecords([createSetRecord('lesson', name, cardIds), LESSON_ACTIVE]);
 }
 
@@ -19,19 +21,19 @@ test('acceptance check 7: a new set of five "I feel" cards shows only those card
   const feelings = ['happy', 'sad', 'scared', 'angry', 'worried'];
   await renderAppWithRecords();
   await openAdultMenu();
-  await press('Sets');
-  await press('New set');
+  await pressControl('Sets');
+  await pressControl('New set');
   await typeText('Set name', 'Lesson 1');
   for (const feeling of feelings) {
     await typeText('Search cards', `feel ${feeling}`);
-    await press(`I feel ${feeling}.`, 'checkbox');
+    await pressControl(`I feel ${feeling}.`, 'checkbox');
   }
-  await press('Save');
-  await press('Lesson 1', 'radio');
-  await press('Return to child mode');
+  await pressControl('Save');
+  await pressControl('Lesson 1', 'radio');
+  await pressControl('Return to child mode');
 
   for (const name of ['I know', 'I want', 'I see']) expect(getButton(name)).toBeDisabled();
-  await press('I feel');
+  await pressControl('I feel');
   expect(getGridCardIds()).toEqual(feelings.map((feeling) => `mind-${feeling}`));
   expect(getTab('Body')).toBeDisabled();
 });
@@ -39,21 +41,21 @@ test('acceptance check 7: a new set of five "I feel" cards shows only those card
 describe('Home', () => {
   test('shows a 40-character set name without a line limit', async () => {
     const name = 'Bài học buổi sáng thứ hai của lớp Lá 1/2';
-    await renderWithActiveSet(['want-water'], name);
+    await renderAppWithActiveSet(['want-water'], name);
 
     expect(screen.getByRole('heading', { name })).not.toHaveProp('numberOfLines');
   });
 
-  test('says on the tile of a part without cards why it is greyed', async () => {
-    await renderWithActiveSet(['want-water']);
+  test('shows the reason on the disabled tile of a part without cards', async () => {
+    await renderAppWithActiveSet(['want-water']);
 
-    expect(getButton('I see')).toHaveTextContent(`I see${EMPTY_PART}`);
+    expect(getButton('I see')).toHaveTextContent(`I see${EMPTY_PART_TEXT}`);
     expect(getButton('I want')).toHaveTextContent('I want');
   });
 
-  test('does not open a greyed tile', async () => {
-    await renderWithActiveSet(['want-water']);
-    await press('I see');
+  test('does not open a disabled tile', async () => {
+    await renderAppWithActiveSet(['want-water']);
+    await pressControl('I see');
 
     expect(screen).toHavePathname('/');
   });
@@ -62,30 +64,30 @@ describe('Home', () => {
     await renderAppWithRecords([LESSON_ACTIVE]);
 
     expect(screen.getByRole('heading', { name: 'All cards' })).toBeOnTheScreen();
-    expect(screen.queryByText(EMPTY_PART)).toBeNull();
+    expect(screen.queryByText(EMPTY_PART_TEXT)).toBeNull();
   });
 
   test('names a set that was left active, until one tap in Sets restores all cards', async () => {
     const services = await renderAppWithRecords([createSetRecord('old', 'Old', ['want-water'])]);
     await openAdultMenu();
-    await press('Sets');
-    await press('Old', 'radio');
+    await pressControl('Sets');
+    await pressControl('Old', 'radio');
     await restartApp(services);
     expect(screen.getByRole('heading', { name: 'Old' })).toBeOnTheScreen();
 
     await openAdultMenu();
-    await press('Sets');
-    await press('All cards (no set)', 'radio');
-    await press('Return to child mode');
+    await pressControl('Sets');
+    await pressControl('All cards (no set)', 'radio');
+    await pressControl('Return to child mode');
     expect(screen.getByRole('heading', { name: 'All cards' })).toBeOnTheScreen();
-    expect(screen.queryByText(EMPTY_PART)).toBeNull();
+    expect(screen.queryByText(EMPTY_PART_TEXT)).toBeNull();
   });
 });
 
 describe('the grid', () => {
   test('keeps the built-in order and ignores unknown card ids', async () => {
-    await renderWithActiveSet(['want-milk', 'retired-card', 'want-help', 'want-water']);
-    await press('I want');
+    await renderAppWithActiveSet(['want-milk', 'retired-card', 'want-help', 'want-water']);
+    await pressControl('I want');
 
     expect(getGridCardIds()).toEqual(['want-water', 'want-help', 'want-milk']);
   });
@@ -93,8 +95,8 @@ describe('the grid', () => {
   test.each(['know-bowl-thing', 'know-bowl-purpose'])(
     'shows the question and both cards of the group of %s',
     async (cardId) => {
-      await renderWithActiveSet([cardId]);
-      await press('I know');
+      await renderAppWithActiveSet([cardId]);
+      await pressControl('I know');
 
       expect(screen.getByText('What do we eat our rice from?')).toBeOnTheScreen();
       expect(getGridCardIds()).toEqual(['know-bowl-thing', 'know-bowl-purpose']);
@@ -102,16 +104,16 @@ describe('the grid', () => {
   );
 
   test('opens on the first sub-tab that has cards', async () => {
-    await renderWithActiveSet(['hearing-dog', 'colour-red']);
-    await press('I see');
+    await renderAppWithActiveSet(['hearing-dog', 'colour-red']);
+    await pressControl('I see');
 
     expect(getTab('Colours')).toBeSelected();
     expect(getGridCardIds()).toEqual(['colour-red']);
   });
 
-  test('greys an empty sub-tab and keeps its position', async () => {
-    await renderWithActiveSet(['hearing-dog', 'colour-red']);
-    await press('I see');
+  test('disables an empty sub-tab and keeps its position', async () => {
+    await renderAppWithActiveSet(['hearing-dog', 'colour-red']);
+    await pressControl('I see');
 
     const [things, colours, seeing, hearing] = screen.getAllByRole('tab');
     expect(things).toBeDisabled();
@@ -122,8 +124,8 @@ describe('the grid', () => {
 
   test('has only the topics of the set in its topic bar', async () => {
     const topicCards = cards.filter(({ topicId }) => /^want-(drinks|toys)$/.test(topicId));
-    await renderWithActiveSet(topicCards.map((card) => card.id));
-    await press('I want');
+    await renderAppWithActiveSet(topicCards.map((card) => card.id));
+    await pressControl('I want');
 
     const topicTitles = screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
     expect(topicTitles).toEqual(['Drinks', 'Toys']);

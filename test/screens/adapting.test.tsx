@@ -1,13 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { getGridLayout } from '@/components/card-grid/grid-layout';
-import { advanceTime, openAdultMenu, press, renderApp, restartApp } from '../support/app';
-import { openSettings, renderAppWithSettings } from '../support/settings';
+import { advanceTime, renderApp, renderAppWithSettings, restartApp } from '../support/app';
+import { WATER_TEXT } from '../support/constants';
+import { pressControl } from '../support/input';
+import { openAdultMenu, openSettings } from '../support/navigation';
+import { getButton, getGridCardIds } from '../support/queries';
 import { cancelTouch, endTouch, holdTouch, startTouch, tapElement } from '../support/touch';
-
-const WATER = 'I want some water.';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 test('settings stored before these options existed load with their defaults', async () => {
   await renderAppWithSettings({ language: 'en', dialect: 'south', soundOn: false, ttsRate: 0.6 });
@@ -28,7 +26,7 @@ test.each([
 ])('"%s" survives a restart', async (name, role) => {
   const services = await renderApp();
   await openSettings();
-  await press(name, role);
+  await pressControl(name, role);
   await restartApp(services);
   await openSettings();
 
@@ -38,7 +36,7 @@ test.each([
 test('"Stronger adult gate" survives a restart', async () => {
   const services = await renderApp();
   await openSettings();
-  await press('Stronger adult gate', 'switch');
+  await pressControl('Stronger adult gate', 'switch');
   await restartApp(services);
   await openAdultMenu();
 
@@ -46,61 +44,16 @@ test('"Stronger adult gate" survives a restart', async () => {
 });
 
 describe('card size', () => {
-  const WINDOWS = {
-    'a 320 pt phone': { width: 320, height: 568, fontScale: 1 },
-    'a 390 pt phone': { width: 390, height: 844, fontScale: 1 },
-    'a 320 pt phone with 200% text': { width: 320, height: 568, fontScale: 2 },
-    'a tablet': { width: 820, height: 1180, fontScale: 1 },
-    'a tablet with 200% text': { width: 820, height: 1180, fontScale: 2 },
-    'a tablet in landscape': { width: 1180, height: 820, fontScale: 1 },
-  };
-
-  test.each([
-    ['a 320 pt phone', [1, 2, 2]],
-    ['a 390 pt phone', [1, 2, 3]],
-    ['a 320 pt phone with 200% text', [1, 1, 1]],
-    ['a tablet', [2, 4, 6]],
-    ['a tablet with 200% text', [2, 3, 3]],
-    ['a tablet in landscape', [4, 6, 8]],
-  ])('large, medium and small on %s have %j columns', (windowName, expectedCounts) => {
-    const columnCounts = ['large', 'medium', 'small'].map(
-      (cardSize) => getGridLayout(cardSize, WINDOWS[windowName]).columnCount,
-    );
-
-    expect(columnCounts).toEqual(expectedCounts);
-  });
-
-  test.each([1, 2])(
-    'a medium card is at least 126 pt wide per unit of font scale %d',
-    (fontScale) => {
-      for (let width = 320; width <= 1400; width += 1) {
-        const { cardWidth } = getGridLayout('medium', { width, height: 800, fontScale });
-        expect(cardWidth).toBeGreaterThanOrEqual(126 * fontScale);
-      }
-    },
-  );
-
-  test('each size has a smaller picture than the one before, on a 390 pt phone', () => {
-    const [large, medium, small] = ['large', 'medium', 'small'].map(
-      (cardSize) => getGridLayout(cardSize, WINDOWS['a 390 pt phone']).pictureHeight,
-    );
-
-    expect(medium).toBeLessThan(large);
-    expect(small).toBeLessThan(medium);
-  });
-
   test.each(['large', 'small'])(
     "a question's two cards stay together when %s",
     async (cardSize) => {
       await renderAppWithSettings({ cardSize });
-      await press('I know');
-      const cardIds = screen.getAllByTestId(/^card-know/).map(({ props }) => props.testID);
-
-      expect(cardIds.slice(0, 4)).toEqual([
-        'card-know-cup-thing',
-        'card-know-cup-purpose',
-        'card-know-bowl-thing',
-        'card-know-bowl-purpose',
+      await pressControl('I know');
+      expect(getGridCardIds().slice(0, 4)).toEqual([
+        'know-cup-thing',
+        'know-cup-purpose',
+        'know-bowl-thing',
+        'know-bowl-purpose',
       ]);
     },
   );
@@ -115,21 +68,21 @@ describe('hold to select', () => {
 
   test.each([500, 1000])('speaks once, after %d ms and before the release', async (holdMs) => {
     const { speaker } = await renderGrid(holdMs);
-    startTouch(getButton(WATER));
+    startTouch(getButton(WATER_TEXT));
     await advanceTime(holdMs - 1);
     expect(speaker.getSpokenTexts()).toEqual([]);
 
     await advanceTime(1);
-    expect(speaker.getSpokenTexts()).toEqual([WATER]);
+    expect(speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
 
     await advanceTime(2000);
-    endTouch(getButton(WATER));
-    expect(speaker.getSpokenTexts()).toEqual([WATER]);
+    endTouch(getButton(WATER_TEXT));
+    expect(speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
   });
 
-  test('ignores brushes, however many', async () => {
+  test('ignores repeated touches shorter than the hold duration', async () => {
     const { speaker } = await renderGrid();
-    for (const durationMs of [50, 50, 499, 300]) await holdTouch(getButton(WATER), durationMs);
+    for (const durationMs of [50, 50, 499, 300]) await holdTouch(getButton(WATER_TEXT), durationMs);
     await advanceTime(1000);
 
     expect(speaker.getSpokenTexts()).toEqual([]);
@@ -137,20 +90,20 @@ describe('hold to select', () => {
 
   test('ignores a touch that turns into a scroll', async () => {
     const { speaker } = await renderGrid();
-    startTouch(getButton(WATER));
-    cancelTouch(getButton(WATER));
+    startTouch(getButton(WATER_TEXT));
+    cancelTouch(getButton(WATER_TEXT));
     await advanceTime(1000);
 
     expect(speaker.getSpokenTexts()).toEqual([]);
   });
 
-  test('shows progress while the finger is down', async () => {
+  test('shows progress during the touch', async () => {
     await renderGrid();
-    startTouch(getButton(WATER));
+    startTouch(getButton(WATER_TEXT));
     await advanceTime(200);
     expect(screen.getByTestId('hold-progress')).toBeOnTheScreen();
 
-    endTouch(getButton(WATER));
+    endTouch(getButton(WATER_TEXT));
     expect(screen.queryByTestId('hold-progress')).toBeNull();
   });
 
@@ -159,19 +112,19 @@ describe('hold to select', () => {
     ['TalkBack or a keyboard', 'click', { nativeEvent: {} }],
   ])('lets %s select without holding', async (_title, eventName, event) => {
     const { speaker } = await renderGrid();
-    fireEvent(getButton(WATER), eventName, event);
+    fireEvent(getButton(WATER_TEXT), eventName, event);
 
-    expect(speaker.getSpokenTexts()).toEqual([WATER]);
+    expect(speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
   });
 
   test('lets a keyboard select a card whose last touch turned into a scroll', async () => {
     const { speaker } = await renderGrid();
-    startTouch(getButton(WATER));
-    cancelTouch(getButton(WATER));
+    startTouch(getButton(WATER_TEXT));
+    cancelTouch(getButton(WATER_TEXT));
     await advanceTime(1000);
-    fireEvent(getButton(WATER), 'click', { nativeEvent: {} });
+    fireEvent(getButton(WATER_TEXT), 'click', { nativeEvent: {} });
 
-    expect(speaker.getSpokenTexts()).toEqual([WATER]);
+    expect(speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
   });
 });
 
@@ -214,7 +167,7 @@ describe('appearance', () => {
   ])('%s reaches the native views and the status bar', async (name, appearance, barStyle) => {
     const { system } = await renderApp();
     await openSettings();
-    await press(name, 'radio');
+    await pressControl(name, 'radio');
 
     expect(system.applyAppearance).toHaveBeenLastCalledWith(appearance);
     expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe(barStyle);

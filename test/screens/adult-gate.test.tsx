@@ -1,20 +1,21 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { createFakeServices } from '../fakes/services';
 import {
   advanceTime,
-  changeAppState,
-  openAdultMenu,
-  press,
   renderApp,
+  renderAppWithSettings,
   restartApp,
+  suspendApp,
 } from '../support/app';
-import { openSettings, renderAppWithSettings } from '../support/settings';
+import { ADULT_LOCK_TIMEOUT_MS } from '../support/constants';
+import { pressControl } from '../support/input';
+import { openAdultMenu, openSettings } from '../support/navigation';
+import { describeOnPlatform } from '../support/platform';
 
-const FIVE_MINUTES_MS = 5 * 60 * 1000;
 const DIGIT_WORDS = {
   en: ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'],
   vi: ['một', 'hai', 'ba', 'bốn', 'năm', 'sáu', 'bảy', 'tám', 'chín'],
@@ -36,13 +37,6 @@ async function fireGearAction() {
   await advanceTime();
 }
 
-async function stayInBackground(durationMs) {
-  await changeAppState('background');
-  await advanceTime(durationMs);
-  await changeAppState('active');
-  await advanceTime();
-}
-
 test('a hold of three seconds on the gear opens the Adult menu', async () => {
   await renderApp();
   expect(getByGestureTestId('adult-gate').config.minDurationMs).toBe(3000);
@@ -51,11 +45,15 @@ test('a hold of three seconds on the gear opens the Adult menu', async () => {
   expect(screen.getByRole('heading', { name: 'For adults' })).toBeOnTheScreen();
 });
 
-test('the gear offers a named accessibility action, which opens the Adult menu', async () => {
+test('the gear has a named accessibility action', async () => {
   await renderApp();
   expect(getGear()).toHaveProp('accessibilityActions', [
     { name: 'longpress', label: 'Open the adult menu' },
   ]);
+});
+
+test('the accessibility action of the gear opens the Adult menu', async () => {
+  await renderApp();
 
   await fireGearAction();
   expect(queryAdultMenu()).toBeOnTheScreen();
@@ -64,8 +62,8 @@ test('the gear offers a named accessibility action, which opens the Adult menu',
 test('Return to child mode shows Home, with no screen to go back to', async () => {
   await renderApp();
   await openAdultMenu();
-  await press('Sets');
-  await press('Return to child mode');
+  await pressControl('Sets');
+  await pressControl('Return to child mode');
 
   expectLockedHome();
   expect(router.canGoBack()).toBe(false);
@@ -74,8 +72,8 @@ test('Return to child mode shows Home, with no screen to go back to', async () =
 test('the gate opens on the Adult menu, not on the screen of the previous visit', async () => {
   await renderApp();
   await openAdultMenu();
-  await press('Sets');
-  await press('Return to child mode');
+  await pressControl('Sets');
+  await pressControl('Return to child mode');
   await openAdultMenu();
 
   expect(screen).toHavePathname('/adult');
@@ -92,7 +90,7 @@ test('a relaunch locks the gate', async () => {
 test('five minutes in the background lock the gate', async () => {
   await renderApp();
   await openSettings();
-  await stayInBackground(FIVE_MINUTES_MS);
+  await suspendApp(ADULT_LOCK_TIMEOUT_MS);
 
   expectLockedHome();
 });
@@ -100,19 +98,19 @@ test('five minutes in the background lock the gate', async () => {
 test('five minutes in the background lock the gate over an unsaved set', async () => {
   await renderApp();
   await openAdultMenu();
-  await press('Sets');
-  await press('New set');
-  await press('Add these four cards');
-  await stayInBackground(FIVE_MINUTES_MS);
+  await pressControl('Sets');
+  await pressControl('New set');
+  await pressControl('Add these four cards');
+  await suspendApp(ADULT_LOCK_TIMEOUT_MS);
 
   expectLockedHome();
 });
 
-test('shorter stays in the background keep the adult screen, and do not add up', async () => {
+test('shorter periods in the background keep the adult screen, and do not accumulate', async () => {
   await renderApp();
   await openSettings();
-  await stayInBackground(FIVE_MINUTES_MS - 1);
-  await stayInBackground(FIVE_MINUTES_MS - 1);
+  await suspendApp(ADULT_LOCK_TIMEOUT_MS - 1);
+  await suspendApp(ADULT_LOCK_TIMEOUT_MS - 1);
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
@@ -149,7 +147,7 @@ describe('the stronger gate', () => {
   }
 
   async function enterDigits(digits) {
-    for (const digit of digits) await press(String(digit));
+    for (const digit of digits) await pressControl(String(digit));
   }
 
   test.each(['en', 'vi'])(
@@ -197,15 +195,15 @@ describe('the stronger gate', () => {
   test('Cancel returns to Home', async () => {
     await renderAppWithSettings({ gateChallenge: true });
     await openAdultMenu();
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.queryByText('Tap these three numbers in order.')).toBeNull();
     expectLockedHome();
   });
 });
 
-if (Platform.OS === 'android') {
-  describe("Android's Back", () => {
+describeOnPlatform('android', () => {
+  describe('hardware Back', () => {
     async function pressHardwareBack() {
       act(() => DeviceEventEmitter.emit('hardwareBackPress'));
       await advanceTime();
@@ -215,7 +213,7 @@ if (Platform.OS === 'android') {
 
     test('goes from a grid to Home, and there keeps the app open', async () => {
       await renderApp();
-      await press('I want');
+      await pressControl('I want');
       await pressHardwareBack();
       await pressHardwareBack();
 
@@ -231,7 +229,7 @@ if (Platform.OS === 'android') {
       expect(screen).toHavePathname('/adult');
     });
 
-    test('goes from the Adult menu to Home, and never back in', async () => {
+    test('goes from the Adult menu to Home, and does not re-enter adult mode', async () => {
       await renderApp();
       await openAdultMenu();
       await pressHardwareBack();
@@ -241,4 +239,4 @@ if (Platform.OS === 'android') {
       expect(BackHandler.exitApp).not.toHaveBeenCalled();
     });
   });
-}
+});

@@ -6,27 +6,25 @@ import {
   createSetRecord,
   createSettingsRecord,
 } from '../fakes/records';
-import { advanceTime, openAdultMenu, press, typeText } from '../support/app';
-import {
-  getButton,
-  getStoredRecords,
-  recordFor,
-  renderAdultRoute,
-  renderAppWithRecords,
-  WATER_TEXT,
-} from '../support/cards-and-sets';
+import { advanceTime, renderAppWithRecords } from '../support/app';
+import { recordAudio } from '../support/card-editor';
+import { WATER_TEXT } from '../support/constants';
+import { pressControl, typeText } from '../support/input';
+import { openAdultMenu, renderRoute } from '../support/navigation';
+import { getButton } from '../support/queries';
+import { getStoredRecords } from '../support/stored-data';
 
 const ROW_HEIGHT = 80;
 const VIETNAMESE = createSettingsRecord({ language: 'vi' });
 const LESSON = createSetRecord('lesson', 'Lesson 1', ['want-water', 'want-milk', 'mind-sad']);
 
 function renderBrowser(records = []) {
-  return renderAdultRoute('/adult/cards', records);
+  return renderRoute('/adult/cards', records);
 }
 
 async function chooseFilter(filterLabel, optionLabel) {
-  await press(RegExp(`^${filterLabel}(,|$)`));
-  await press(optionLabel, 'radio');
+  await pressControl(RegExp(`^${filterLabel}(,|$)`));
+  await pressControl(optionLabel, 'radio');
 }
 
 function queryRows() {
@@ -46,7 +44,7 @@ function expectCardCount(predicate) {
 test('the adult menu opens a virtualized list of every card', async () => {
   await renderAppWithRecords();
   await openAdultMenu();
-  await press('Browse and edit cards');
+  await pressControl('Browse and edit cards');
 
   expect(screen.getByText(`${cards.length} cards`)).toBeOnTheScreen();
   expect(queryRows().length).toBeLessThan(40);
@@ -66,8 +64,8 @@ test('the scroll position survives a visit to the editor', async () => {
     nativeEvent: { contentOffset: { y: 100 * ROW_HEIGHT } },
   });
   await advanceTime(1000);
-  await press(cards[100].textEn);
-  await press('Back');
+  await pressControl(cards[100].textEn);
+  await pressControl('Back');
 
   expect(getButton(cards[100].textEn)).toBeOnTheScreen();
 });
@@ -93,16 +91,16 @@ describe('search', () => {
   test('lists a match with the typed tone marks first', async () => {
     await renderBrowser([VIETNAMESE]);
     await typeText('Tìm thẻ', 'bơ');
-    await press('Đây là quả bơ.');
+    await pressControl('Đây là quả bơ.');
 
     expect(screen.getByText(/^1\D+\d+$/)).toBeOnTheScreen();
   });
 
-  test('without a match says so until it is cleared', async () => {
+  test('without a match shows the empty state until it is cleared', async () => {
     await renderBrowser();
     await typeText('Search cards', '.*[zzz');
     expect(screen.getByText('No cards found')).toBeOnTheScreen();
-    await press('Clear search');
+    await pressControl('Clear search');
 
     expect(screen.getByText(`${cards.length} cards`)).toBeOnTheScreen();
   });
@@ -131,7 +129,7 @@ describe('filters', () => {
   test('count a recording only in the current locale', async () => {
     const southernRecording = createRecordingRecord('want-milk', 'vi-S');
     await renderBrowser([createRecordingRecord('want-water', 'en'), southernRecording]);
-    await press('Has recording', 'checkbox');
+    await pressControl('Has recording', 'checkbox');
 
     expectRows(WATER_TEXT);
   });
@@ -140,8 +138,8 @@ describe('filters', () => {
     const photos = ['want-no', 'want-milk', 'want-soy-milk', 'thing-milk'].map(createPhotoRecord);
     await renderBrowser([...photos, createRecordingRecord('want-soy-milk')]);
     await chooseFilter('Part', 'I want');
-    await press('Has photo', 'checkbox');
-    await press('No recording yet', 'checkbox');
+    await pressControl('Has photo', 'checkbox');
+    await pressControl('No recording yet', 'checkbox');
     await typeText('Search cards', 'milk');
 
     expectRows('I want some milk.');
@@ -156,8 +154,8 @@ describe('filters', () => {
 
   test('without a match offer Clear filters', async () => {
     await renderBrowser();
-    await press('Has photo', 'checkbox');
-    await press('Clear filters');
+    await pressControl('Has photo', 'checkbox');
+    await pressControl('Clear filters');
 
     expect(screen.getByText(`${cards.length} cards`)).toBeOnTheScreen();
   });
@@ -166,9 +164,9 @@ describe('filters', () => {
     await renderBrowser([LESSON]);
     await chooseFilter('Set', 'Lesson 1');
     await typeText('Search cards', 'want');
-    await press(WATER_TEXT);
-    await press('Next');
-    await press('Back');
+    await pressControl(WATER_TEXT);
+    await pressControl('Next');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Search cards')).toHaveDisplayValue('want');
     expectRows(WATER_TEXT, 'I want some milk.');
@@ -179,8 +177,8 @@ describe('Previous and Next', () => {
   async function openUnrecordedLessonCards() {
     const services = await renderBrowser([LESSON]);
     await chooseFilter('Set', 'Lesson 1');
-    await press('No recording yet', 'checkbox');
-    await press(WATER_TEXT);
+    await pressControl('No recording yet', 'checkbox');
+    await pressControl(WATER_TEXT);
     return services;
   }
 
@@ -190,11 +188,11 @@ describe('Previous and Next', () => {
 
   test('skip no card of "No recording yet", at three taps a card', async () => {
     const services = await openUnrecordedLessonCards();
-    await recordFor(1000);
-    await press('Next');
-    await recordFor(1000);
-    await press('Next');
-    await recordFor(1000);
+    await recordAudio(1000);
+    await pressControl('Next');
+    await recordAudio(1000);
+    await pressControl('Next');
+    await recordAudio(1000);
 
     expect(getRecordedCardIds(services)).toEqual(LESSON.data.cardIds);
     expect(screen.getByText('3 of 3')).toBeOnTheScreen();
@@ -202,9 +200,9 @@ describe('Previous and Next', () => {
 
   test('return to a card that no longer matches the filter', async () => {
     await openUnrecordedLessonCards();
-    await recordFor(1000);
-    await press('Next');
-    await press('Previous');
+    await recordAudio(1000);
+    await pressControl('Next');
+    await pressControl('Previous');
 
     expect(screen.getByRole('heading', { name: WATER_TEXT })).toBeOnTheScreen();
   });
@@ -212,17 +210,17 @@ describe('Previous and Next', () => {
   test('are disabled at the ends of the list', async () => {
     await openUnrecordedLessonCards();
     expect(getButton('Previous')).toBeDisabled();
-    await press('Next');
-    await press('Next');
+    await pressControl('Next');
+    await pressControl('Next');
 
     expect(getButton('Next')).toBeDisabled();
   });
 
   test('save a running recording to the card that it was started on', async () => {
     const services = await openUnrecordedLessonCards();
-    await press('Record');
+    await pressControl('Record');
     await advanceTime(1000);
-    await press('Next');
+    await pressControl('Next');
 
     expect(getRecordedCardIds(services)).toEqual(['want-water']);
     expect(screen.getByRole('heading', { name: 'I want some milk.' })).toBeOnTheScreen();
@@ -231,9 +229,9 @@ describe('Previous and Next', () => {
   test('stay on a card whose running recording cannot be saved', async () => {
     const { mediaStore } = await openUnrecordedLessonCards();
     mediaStore.isFull = true;
-    await press('Record');
+    await pressControl('Record');
     await advanceTime(1000);
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getByRole('heading', { name: WATER_TEXT })).toBeOnTheScreen();
     expect(screen.getByText('Not enough space')).toBeOnTheScreen();
@@ -241,8 +239,8 @@ describe('Previous and Next', () => {
 
   test('leave the list up to date after Back', async () => {
     await openUnrecordedLessonCards();
-    await recordFor(1000);
-    await press('Back');
+    await recordAudio(1000);
+    await pressControl('Back');
 
     expectRows('I want some milk.', 'I feel sad.');
   });

@@ -1,20 +1,17 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
 import SoundManager from 'react-native/Libraries/Components/Sound/SoundManager';
 import { cards } from '@/lib/content/library';
 import { createSetRecord } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
-import { advanceTime, press, renderApp, restartApp } from '../support/app';
-import {
-  chooseOption,
-  openSettings,
-  renderAppWithSettings,
-  returnToChildMode,
-} from '../support/settings';
+import { advanceTime, renderApp, renderAppWithSettings, restartApp } from '../support/app';
+import { WATER_TEXT } from '../support/constants';
+import { chooseOption, pressControl } from '../support/input';
+import { openSettings, returnToChildMode } from '../support/navigation';
+import { describeOnPlatform } from '../support/platform';
+import { getButton, getTexts } from '../support/queries';
 import { cancelTouch, endTouch, holdTouch, startTouch, tapElement } from '../support/touch';
 
-const WATER = 'I want some water.';
-const HELP = 'Please help me.';
+const HELP_TEXT = 'Please help me.';
 
 const mockRenderedCardIds = new Set();
 
@@ -31,19 +28,17 @@ jest.mock('@/components/card-grid/picture-card', () => {
   };
 });
 
-const getButton = (name) => screen.getByRole('button', { name });
 const queryHighlight = (id) => screen.queryByTestId(`highlight-${id}`);
-const getTexts = () => screen.getAllByText(/./).map(({ props }) => props.children);
 
 async function renderGrid(partTitle, services = createFakeServices()) {
   await renderApp(services);
-  await press(partTitle);
+  await pressControl(partTitle);
   return services;
 }
 
 test('acceptance check 1: the water card shows and speaks its Northern sentence on first launch', async () => {
   const { speaker } = await renderGrid('Con muốn', createFakeServices({ deviceLanguage: 'vi' }));
-  await press('Con muốn uống nước.');
+  await pressControl('Con muốn uống nước.');
 
   expect(screen.getByText('Con muốn uống nước.')).toBeOnTheScreen();
   expect(speaker.calls.at(-1)).toMatchObject({ text: 'Con muốn uống nước.', locale: 'vi-N' });
@@ -52,26 +47,26 @@ test('acceptance check 1: the water card shows and speaks its Northern sentence 
 test('acceptance check 2: after a switch to Southern, the bowl card shows and speaks "chén"', async () => {
   const { speaker } = await renderGrid('Con biết', createFakeServices({ deviceLanguage: 'vi' }));
   expect(screen.getByText('Đây là cái bát.')).toBeOnTheScreen();
-  await press('Quay lại');
+  await pressControl('Quay lại');
   await openSettings();
   await chooseOption('Vùng miền', 'Miền Nam');
   await returnToChildMode();
-  await press('Con biết');
-  await press('Đây là cái chén.');
+  await pressControl('Con biết');
+  await pressControl('Đây là cái chén.');
 
   expect(screen.getByText('Đây là cái chén.')).toBeOnTheScreen();
   expect(speaker.calls.at(-1)).toMatchObject({ text: 'Đây là cái chén.', locale: 'vi-S' });
 });
 
-test('acceptance check 5: with sound off a card highlights in silence, also after a restart', async () => {
+test('acceptance check 5: with sound off a card highlights without sound, also after a restart', async () => {
   const services = await renderGrid('I want');
-  await press('Sound on');
-  await press(WATER);
+  await pressControl('Sound on');
+  await pressControl(WATER_TEXT);
   expect(queryHighlight('want-water')).toBeOnTheScreen();
 
   await restartApp(services);
-  await press('I want');
-  await press(WATER);
+  await pressControl('I want');
+  await pressControl(WATER_TEXT);
 
   expect(getButton('Sound off')).toBeOnTheScreen();
   expect(services.speaker.getSpokenTexts()).toEqual([]);
@@ -80,10 +75,11 @@ test('acceptance check 5: with sound off a card highlights in silence, also afte
 test('acceptance check 12: each of 20 quick taps restarts the sentence, and nothing counts them', async () => {
   const { speaker } = await renderGrid('I want');
   const textsBeforeTaps = getTexts();
-  const card = getButton(WATER);
+  const card = getButton(WATER_TEXT);
   for (let index = 0; index < 20; index += 1) await holdTouch(card, 160);
 
   expect(speaker.calls.map(({ type }) => type)).toEqual(Array(20).fill(['stop', 'speak']).flat());
+  expect(textsBeforeTaps).toContain(WATER_TEXT);
   expect(getTexts()).toEqual(textsBeforeTaps);
 });
 
@@ -93,25 +89,25 @@ describe('a tap on a card', () => {
     const renderCountsAtSpeak = [];
     speaker.speak = async () => renderCountsAtSpeak.push(mockRenderedCardIds.size);
     mockRenderedCardIds.clear();
-    fireEvent.press(getButton(WATER));
+    fireEvent.press(getButton(WATER_TEXT));
 
     expect(renderCountsAtSpeak).toEqual([0]);
   });
 
   test('re-renders only that card and the one highlighted before', async () => {
     await renderGrid('I want');
-    await press(WATER);
+    await pressControl(WATER_TEXT);
     mockRenderedCardIds.clear();
-    await tapElement(getButton(HELP));
+    await tapElement(getButton(HELP_TEXT));
 
     expect(mockRenderedCardIds).toEqual(new Set(['want-water', 'want-help']));
   });
 
   test('highlights it until one second after the latest tap', async () => {
     await renderGrid('I want');
-    await press(WATER);
+    await pressControl(WATER_TEXT);
     await advanceTime(600);
-    await press(WATER);
+    await pressControl(WATER_TEXT);
     await advanceTime(999);
     expect(queryHighlight('want-water')).toBeOnTheScreen();
 
@@ -120,52 +116,52 @@ describe('a tap on a card', () => {
   });
 
   test.each([
-    ['is ignored 149 ms after a tap on the same card', 149, WATER, [WATER]],
-    ['speaks 150 ms after a tap on the same card', 150, WATER, [WATER, WATER]],
-    ['speaks at once after a tap on another card', 0, HELP, [WATER, HELP]],
+    ['is ignored 149 ms after a tap on the same card', 149, WATER_TEXT, [WATER_TEXT]],
+    ['speaks 150 ms after a tap on the same card', 150, WATER_TEXT, [WATER_TEXT, WATER_TEXT]],
+    ['speaks immediately after a tap on another card', 0, HELP_TEXT, [WATER_TEXT, HELP_TEXT]],
   ])('%s', async (_title, intervalMs, secondCardText, expectedTexts) => {
     const { speaker } = await renderGrid('I want');
-    await press(WATER);
+    await pressControl(WATER_TEXT);
     await advanceTime(intervalMs);
-    await press(secondCardText);
+    await pressControl(secondCardText);
 
     expect(speaker.getSpokenTexts()).toEqual(expectedTexts);
   });
 
   test('that is held speaks once, on release', async () => {
     const { speaker } = await renderGrid('I want');
-    startTouch(getButton(WATER));
+    startTouch(getButton(WATER_TEXT));
     await advanceTime(3000);
     expect(speaker.getSpokenTexts()).toEqual([]);
 
-    endTouch(getButton(WATER));
-    expect(speaker.getSpokenTexts()).toEqual([WATER]);
+    endTouch(getButton(WATER_TEXT));
+    expect(speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
   });
 
   test('that turns into a scroll speaks nothing', async () => {
     const { speaker } = await renderGrid('I want');
-    startTouch(getButton(WATER));
-    cancelTouch(getButton(WATER));
+    startTouch(getButton(WATER_TEXT));
+    cancelTouch(getButton(WATER_TEXT));
     await advanceTime(1000);
 
     expect(speaker.getSpokenTexts()).toEqual([]);
   });
 
-  if (Platform.OS === 'android') {
+  describeOnPlatform('android', () => {
     test("does not play the system's touch sound", async () => {
       const playTouchSound = jest.spyOn(SoundManager, 'playTouchSound');
       await renderGrid('I want');
       playTouchSound.mockClear();
-      await tapElement(getButton(WATER));
+      await tapElement(getButton(WATER_TEXT));
 
       expect(playTouchSound).not.toHaveBeenCalled();
     });
-  }
+  });
 });
 
-test('Sound off stops the sentence at once', async () => {
+test('Sound off stops the sentence immediately', async () => {
   const { speaker } = await renderGrid('I want');
-  await press(WATER);
+  await pressControl(WATER_TEXT);
   fireEvent.press(getButton('Sound on'));
 
   expect(speaker.calls.at(-1)).toEqual({ type: 'stop' });
@@ -183,7 +179,7 @@ test('a question is followed by its thing card and its purpose card', async () =
 
 test('a tap on a question speaks it', async () => {
   const { speaker } = await renderGrid('I know');
-  await press('What do we drink water from?');
+  await pressControl('What do we drink water from?');
 
   expect(speaker.getSpokenTexts()).toEqual(['What do we drink water from?']);
 });
@@ -201,7 +197,7 @@ test.each([
 
 test('a sub-tab replaces the cards with its own', async () => {
   await renderGrid('I feel');
-  await press('Mind', 'tab');
+  await pressControl('Mind', 'tab');
 
   expect(getButton('I feel happy.')).toBeOnTheScreen();
   expect(screen.queryByText('It hurts here.')).toBeNull();
@@ -217,22 +213,22 @@ test.each([
   );
   const cardIds = setCards.map(({ id }) => id);
   await renderAppWithSettings({ activeSetId: 'a' }, [createSetRecord('a', 'Lesson', cardIds)]);
-  await press('I want');
+  await pressControl('I want');
 
   expect(screen.queryAllByLabelText('Topics')).toHaveLength(expectedBarCount);
 });
 
 test.each([
   ['the second half of a double tap on a tile speaks nothing', 0, { pageX: 105, pageY: 305 }, []],
-  ['a quick tap away from the tile speaks', 0, { pageX: 280, pageY: 300 }, [WATER]],
-  ['a later tap where the tile was speaks', 500, { pageX: 100, pageY: 300 }, [WATER]],
+  ['a quick tap away from the tile speaks', 0, { pageX: 280, pageY: 300 }, [WATER_TEXT]],
+  ['a later tap where the tile was speaks', 500, { pageX: 100, pageY: 300 }, [WATER_TEXT]],
 ])('%s', async (_title, intervalMs, secondPoint, expectedTexts) => {
   const { speaker } = await renderApp();
   // The previous test's touch must not count as the first half.
   await advanceTime(1000);
   await tapElement(getButton('I want'), { pageX: 100, pageY: 300 });
   await advanceTime(intervalMs);
-  await tapElement(getButton(WATER), secondPoint);
+  await tapElement(getButton(WATER_TEXT), secondPoint);
 
   expect(speaker.getSpokenTexts()).toEqual(expectedTexts);
 });

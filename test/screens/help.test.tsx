@@ -1,14 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 import licences from '@/assets/licences/libraries.json';
 import { createFakeServices } from '../fakes/services';
-import { advanceTime, openAdultMenu, press, renderApp } from '../support/app';
-
-const MEGABYTE = 1024 * 1024;
+import { advanceTime, renderApp } from '../support/app';
+import { MEGABYTE } from '../support/constants';
+import { pressControl } from '../support/input';
+import { openAdultMenu } from '../support/navigation';
 
 async function renderAdultScreen(title, services = createFakeServices()) {
   await renderApp(services);
   await openAdultMenu();
-  await press(title);
+  await pressControl(title);
   await advanceTime(1000);
 }
 
@@ -30,7 +31,7 @@ describe('Help', () => {
     await renderAdultScreen('Help');
     expect(screen.queryByText(expectedTexts[0])).toBeNull();
 
-    await press(title);
+    await pressControl(title);
     for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
@@ -61,10 +62,15 @@ describe('Help', () => {
 });
 
 describe('About', () => {
-  test('shows the version and the privacy promise', async () => {
+  test('shows the version', async () => {
     await renderAdultScreen('About Líu Lo');
 
     expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
+  });
+
+  test('shows the privacy statement', async () => {
+    await renderAdultScreen('About Líu Lo');
+
     expect(screen.getByText(/no account, ads or analytics/)).toBeOnTheScreen();
   });
 
@@ -73,7 +79,7 @@ describe('About', () => {
     ['Font', /PERMISSION & CONDITIONS/],
   ])('expands the full licence of the %s row', async (title, expectedText) => {
     await renderAdultScreen('About Líu Lo');
-    await press(title);
+    await pressControl(title);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -81,8 +87,8 @@ describe('About', () => {
   test("lists the libraries, and expands one's licence", async () => {
     const [{ name }] = licences.libraries;
     await renderAdultScreen('About Líu Lo');
-    await press('Software libraries');
-    await press(name);
+    await pressControl('Software libraries');
+    await pressControl(name);
 
     expect(screen.queryAllByText(/copyright|permission/i)).not.toHaveLength(0);
   });

@@ -1,19 +1,18 @@
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useColorScheme } from 'react-native';
 import { getStyle } from 'react-native-css-interop/test';
 import palette from '@/lib/theme/palette.json';
-import { advanceTime, openAdultMenu, press, renderApp } from '../support/app';
+import { renderApp, renderAppWithSettings } from '../support/app';
 import { findUsedClassNames } from '../support/class-names';
+import { WATER_TEXT } from '../support/constants';
+import { pressControl } from '../support/input';
 import { enableNativeStyles } from '../support/native-styles';
-import { openSettings, renderAppWithSettings } from '../support/settings';
+import { openAdultMenu, openSettings, renderRoute } from '../support/navigation';
+import { getButton } from '../support/queries';
 import { startTouch } from '../support/touch';
 
 enableNativeStyles();
 
-const WATER = 'I want some water.';
-
-const getButton = (name) => screen.getByRole('button', { name });
 const isHost = (element) => typeof element.type === 'string';
 const getHost = (element) => element.find(isHost);
 
@@ -46,20 +45,20 @@ describe.each(['light', 'dark'])('in the %s appearance', (appearance) => {
 
   test("a card has the base colours and its part's border", async () => {
     await renderAppWithSettings({ appearance });
-    await press('I want');
+    await pressControl('I want');
 
-    expect(getButton(WATER)).toHaveStyle({
+    expect(getButton(WATER_TEXT)).toHaveStyle({
       backgroundColor: base.card,
       borderColor: parts.want['part-border'],
     });
-    expect(screen.getByText(WATER)).toHaveStyle({ color: base.foreground });
+    expect(screen.getByText(WATER_TEXT)).toHaveStyle({ color: base.foreground });
     expect(getBackgroundColor(screen.getByTestId('card-grid'))).toBe(base.grid);
   });
 
   test('a dialog has the colours of the screen below it', async () => {
     await renderAppWithSettings({ appearance });
     await openSettings();
-    await press('Language, English');
+    await pressControl('Language, English');
     const title = screen.getByRole('heading', { name: 'Language' });
 
     expect(title).toHaveStyle({ color: base.foreground });
@@ -72,12 +71,14 @@ describe.each(['light', 'dark'])('in the %s appearance', (appearance) => {
 test('a change of appearance recolours mounted views, also in a nested scope', async () => {
   await renderApp();
   await openSettings();
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
   const title = screen.getByRole('heading', { name: 'Settings' });
 
   expect(title).toHaveStyle({ color: palette.dark.base.foreground });
   expect(getBackgroundColor(title)).toBe(palette.dark.base.screen);
-  expect(getButton(WATER)).toHaveStyle({ borderColor: palette.dark.parts.want['part-border'] });
+  expect(getButton(WATER_TEXT)).toHaveStyle({
+    borderColor: palette.dark.parts.want['part-border'],
+  });
 });
 
 test("the System appearance follows the device's", async () => {
@@ -93,11 +94,14 @@ test('a pressed button dims', async () => {
   expect(StyleSheet.flatten(getButton('Sound on').props.style).opacity).toBeCloseTo(0.7);
 });
 
-test('child controls are 56 pt, and adult controls at least 48 pt', async () => {
+test('child controls are 56 pt', async () => {
   await renderApp();
   expect(getButton('Sound on')).toHaveStyle({ width: 56, height: 56 });
   expect(getButton('For adults')).toHaveStyle({ width: 56, height: 56 });
+});
 
+test('adult controls are at least 48 pt', async () => {
+  await renderApp();
   await openSettings();
   expect(getButton('Sound on')).toHaveStyle({ width: 48, height: 48 });
   expect(getButton('Back')).toHaveStyle({ width: 48, minHeight: 48 });
@@ -106,12 +110,15 @@ test('child controls are 56 pt, and adult controls at least 48 pt', async () => 
 test.each([
   ['Large', 22],
   ['Small', 13],
-])("the card size %s sets the sample's label to %d pt at once", async (name, fontSize) => {
+])("the card size %s sets the sample's label to %d pt immediately", async (name, fontSize) => {
   await renderApp();
   await openSettings();
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
 
-  expect(screen.getByText(WATER)).toHaveStyle({ fontFamily: 'BeVietnamPro_600SemiBold', fontSize });
+  expect(screen.getByText(WATER_TEXT)).toHaveStyle({
+    fontFamily: 'BeVietnamPro_600SemiBold',
+    fontSize,
+  });
 });
 
 // When it breaks lines, Yoga resolves a percentage against the row's owner, ignoring the padding.
@@ -149,11 +156,8 @@ describe.each([
   '/adult/help',
   '/adult/about',
 ])('on the screen at %s', (pathname) => {
-  test('every text has a colour, the bundled font and room for tone marks', async () => {
-    await renderApp();
-    if (pathname.startsWith('/adult')) await openAdultMenu();
-    act(() => router.navigate(pathname));
-    await advanceTime();
+  test('every text has a colour, the bundled font and a line height that fits tone marks', async () => {
+    await renderRoute(pathname);
 
     for (const text of screen.getAllByText(/./)) {
       const { color, fontFamily, fontWeight, fontSize, lineHeight } = StyleSheet.flatten(

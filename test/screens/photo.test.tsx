@@ -4,30 +4,23 @@ import {
   createServicesWithRecords,
   createSettingsRecord,
 } from '../fakes/records';
-import { advanceTime, press, renderApp, restartApp } from '../support/app';
-import {
-  getButton,
-  getFilePaths,
-  getStoredRecords,
-  openAdultRoute,
-  pressInDialog,
-  renderAdultRoute,
-  renderAppWithRecords,
-  renderWaterEditor,
-  returnToHome,
-  WATER_TEXT,
-} from '../support/cards-and-sets';
+import { advanceTime, renderApp, renderAppWithRecords, restartApp } from '../support/app';
+import { renderWaterEditor } from '../support/card-editor';
+import { MEGABYTE, WATER_TEXT } from '../support/constants';
+import { pressControl, pressInDialog } from '../support/input';
+import { openRoute, renderRoute, returnToChildMode } from '../support/navigation';
+import { getButton } from '../support/queries';
+import { getFilePaths, getStoredRecords } from '../support/stored-data';
 
 const STORED_PHOTO = createPhotoRecord('want-water');
 const { filePath } = STORED_PHOTO.data;
-const CAMERA = 'Take a photo';
-const LIBRARY = 'Choose from library';
+const CAMERA_LABEL = 'Take a photo';
+const LIBRARY_LABEL = 'Choose from library';
 const RESET_TITLE = 'Use the original picture again?';
-const MEGABYTE = 1024 * 1024;
 
 async function replacePhoto(sourceLabel) {
-  await press('Replace');
-  await press(sourceLabel);
+  await pressControl('Replace');
+  await pressControl(sourceLabel);
 }
 
 function queryPhoto() {
@@ -47,20 +40,20 @@ function expectStoredPhotoKept(services) {
 
 test('acceptance check 6: the grid shows a library photo until Reset deletes its file', async () => {
   const services = await renderWaterEditor();
-  await replacePhoto(LIBRARY);
-  await returnToHome();
-  await press('I want');
+  await replacePhoto(LIBRARY_LABEL);
+  await returnToChildMode();
+  await pressControl('I want');
   const [savedFilePath] = getFilePaths(services);
   expect(queryPhoto().props.source).toEqual([
     { uri: services.mediaStore.resolveUri(savedFilePath) },
   ]);
 
-  await press('Back');
-  await openAdultRoute('/adult/cards/want-water');
-  await press('Reset to original');
+  await pressControl('Back');
+  await openRoute('/adult/cards/want-water');
+  await pressControl('Reset to original');
   await pressInDialog(RESET_TITLE, 'Reset');
-  await returnToHome();
-  await press('I want');
+  await returnToChildMode();
+  await pressControl('I want');
   expect(getButton(WATER_TEXT)).toBeOnTheScreen();
   expect(queryPhoto()).toBeNull();
   expect(getFilePaths(services)).toEqual([]);
@@ -68,7 +61,7 @@ test('acceptance check 6: the grid shows a library photo until Reset deletes its
 
 test('a camera photo replaces the previous photo and its file', async () => {
   const services = await renderWaterEditor([STORED_PHOTO]);
-  await replacePhoto(CAMERA);
+  await replacePhoto(CAMERA_LABEL);
 
   const [photo] = getStoredRecords(services, 'photo');
   expect(services.photoPicker.takePhoto).toHaveBeenCalledTimes(1);
@@ -79,7 +72,7 @@ test('a camera photo replaces the previous photo and its file', async () => {
 
 test('a photo shows in every language', async () => {
   await renderAppWithRecords([STORED_PHOTO, createSettingsRecord({ language: 'vi' })]);
-  await press('Con muốn');
+  await pressControl('Con muốn');
 
   expect(queryPhoto()).toBeOnTheScreen();
 });
@@ -91,7 +84,7 @@ test('the editor says that a photo and a recording apply in every set', async ()
 });
 
 test('the route of an unknown card says that the card does not exist', async () => {
-  await renderAdultRoute('/adult/cards/retired-card');
+  await renderRoute('/adult/cards/retired-card');
 
   expect(screen.getByText('This card does not exist')).toBeOnTheScreen();
 });
@@ -102,9 +95,9 @@ test('Reset to original is disabled without a photo', async () => {
   expect(getButton('Reset to original')).toBeDisabled();
 });
 
-test('Reset keeps the photo when the question is cancelled', async () => {
+test('Reset keeps the photo when the confirmation is cancelled', async () => {
   const services = await renderWaterEditor([STORED_PHOTO]);
-  await press('Reset to original');
+  await pressControl('Reset to original');
   await pressInDialog(RESET_TITLE, 'Cancel');
 
   expectStoredPhotoKept(services);
@@ -113,19 +106,19 @@ test('Reset keeps the photo when the question is cancelled', async () => {
 test('a photo taken while Android recreated the activity reaches its card', async () => {
   const services = await renderWaterEditor();
   services.photoPicker.nextStatus = new Promise(() => {});
-  await replacePhoto(CAMERA);
+  await replacePhoto(CAMERA_LABEL);
   services.photoPicker.pendingStatus = 'picked';
   await restartApp(services);
-  await press('I want');
+  await pressControl('I want');
 
   expect(queryPhoto()).toBeOnTheScreen();
 });
 
-describe('the previous photo stays', () => {
+describe('the previous photo is kept', () => {
   test('without a notice when the picker is cancelled', async () => {
     const services = await renderWaterEditor([STORED_PHOTO]);
     services.photoPicker.nextStatus = 'cancelled';
-    await replacePhoto(LIBRARY);
+    await replacePhoto(LIBRARY_LABEL);
 
     expectStoredPhotoKept(services);
     expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
@@ -133,11 +126,11 @@ describe('the previous photo stays', () => {
   });
 
   test.each([
-    [CAMERA, 'denied', 'The camera is blocked'],
-    [LIBRARY, 'denied', 'The photo library is blocked'],
-    [LIBRARY, 'unreadable', 'This photo could not be read'],
-    [LIBRARY, 'no-space', 'Not enough space'],
-    [CAMERA, 'unavailable', 'No photo was added'],
+    [CAMERA_LABEL, 'denied', 'The camera is blocked'],
+    [LIBRARY_LABEL, 'denied', 'The photo library is blocked'],
+    [LIBRARY_LABEL, 'unreadable', 'This photo could not be read'],
+    [LIBRARY_LABEL, 'no-space', 'Not enough space'],
+    [CAMERA_LABEL, 'unavailable', 'No photo was added'],
   ])('when "%s" ends as %s, with the notice "%s"', async (sourceLabel, status, expectedTitle) => {
     const services = await renderWaterEditor([STORED_PHOTO]);
     services.photoPicker.nextStatus = status;
@@ -149,11 +142,11 @@ describe('the previous photo stays', () => {
 
   test.each([
     ['file cannot be copied', 'mediaStore', 'isFull'],
-    ['record cannot be written', 'keyValueStore', 'failsWrites'],
+    ['record cannot be written', 'keyValueStore', 'failsToWrite'],
   ])('when the new %s, with a notice', async (_cause, serviceName, failureFlag) => {
     const services = await renderWaterEditor([STORED_PHOTO]);
     services[serviceName][failureFlag] = true;
-    await replacePhoto(LIBRARY);
+    await replacePhoto(LIBRARY_LABEL);
 
     expect(screen.getByText('Not enough space')).toBeOnTheScreen();
     expectStoredPhotoKept(services);
@@ -161,37 +154,43 @@ describe('the previous photo stays', () => {
   });
 });
 
-test.each([CAMERA, LIBRARY])('a denied "%s" offers Open settings', async (sourceLabel) => {
-  const { photoPicker, system } = await renderWaterEditor();
-  photoPicker.nextStatus = 'denied';
-  await replacePhoto(sourceLabel);
-  await press('Open settings');
+test.each([CAMERA_LABEL, LIBRARY_LABEL])(
+  'a denied "%s" offers Open settings',
+  async (sourceLabel) => {
+    const { photoPicker, system } = await renderWaterEditor();
+    photoPicker.nextStatus = 'denied';
+    await replacePhoto(sourceLabel);
+    await pressControl('Open settings');
 
-  expect(system.openSettings).toHaveBeenCalledTimes(1);
-});
+    expect(system.openSettings).toHaveBeenCalledTimes(1);
+  },
+);
 
 describe('a photo that fails to load in the grid', () => {
   test.each([
     ['missing', (files) => files.delete(filePath)],
     ['corrupt', (files) => files.set(filePath, { isCorrupt: true })],
-  ])('falls back to the built-in picture and is removed when %s', async (_state, damageFile) => {
-    const services = await renderAppWithRecords([STORED_PHOTO]);
-    damageFile(services.mediaStore.files);
-    await press('I want');
-    await failPhotoLoad();
+  ])(
+    'falls back to the built-in picture and is removed when %s',
+    async (_state, invalidateFile) => {
+      const services = await renderAppWithRecords([STORED_PHOTO]);
+      invalidateFile(services.mediaStore.files);
+      await pressControl('I want');
+      await failPhotoLoad();
 
-    expect(queryPhoto()).toBeNull();
-    expect(getStoredRecords(services, 'photo')).toEqual([]);
-    expect(getFilePaths(services)).toEqual([]);
-  });
+      expect(queryPhoto()).toBeNull();
+      expect(getStoredRecords(services, 'photo')).toEqual([]);
+      expect(getFilePaths(services)).toEqual([]);
+    },
+  );
 
   test('shows again at the next visit when its file is intact', async () => {
     const services = await renderAppWithRecords([STORED_PHOTO]);
-    await press('I want');
+    await pressControl('I want');
     await failPhotoLoad();
     expect(queryPhoto()).toBeNull();
-    await press('Back');
-    await press('I want');
+    await pressControl('Back');
+    await pressControl('I want');
 
     expectStoredPhotoKept(services);
   });
@@ -203,7 +202,7 @@ describe('the backup limit notice', () => {
     services.system.backupLimitBytes = backupLimitBytes;
     services.mediaStore.files.set(filePath, { size: usedMegabytes * MEGABYTE });
     await renderApp(services);
-    await openAdultRoute('/adult/cards/want-water');
+    await openRoute('/adult/cards/want-water');
     await advanceTime(1000);
   }
 
@@ -225,7 +224,7 @@ describe('the backup limit notice', () => {
 
   test('disappears once the media is far below the limit', async () => {
     await renderEditorWithMedia(26, 25 * MEGABYTE);
-    await replacePhoto(LIBRARY);
+    await replacePhoto(LIBRARY_LABEL);
     await advanceTime(1000);
 
     expect(screen.queryByText(/backup limit/)).toBeNull();

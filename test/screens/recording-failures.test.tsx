@@ -1,15 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 import { createRecordingRecord } from '../fakes/records';
-import { advanceTime, changeAppState, press, restartApp } from '../support/app';
-import {
-  getButton,
-  getFilePaths,
-  getStoredRecords,
-  recordFor,
-  renderAppWithRecords,
-  renderWaterEditor,
-  WATER_TEXT,
-} from '../support/cards-and-sets';
+import { advanceTime, changeAppState, renderAppWithRecords, restartApp } from '../support/app';
+import { recordAudio, renderWaterEditor } from '../support/card-editor';
+import { WATER_TEXT } from '../support/constants';
+import { pressControl } from '../support/input';
+import { createDeferred } from '../support/promises';
+import { getButton } from '../support/queries';
+import { getFilePaths, getStoredRecords } from '../support/stored-data';
 
 const STORED_RECORDING = createRecordingRecord('want-water');
 const { filePath } = STORED_RECORDING.data;
@@ -22,13 +19,13 @@ function expectStoredRecordingKept(services) {
 describe('the microphone permission', () => {
   /** Presses Record, and returns the function that answers the system prompt. */
   async function openPermissionPrompt({ recorder }) {
-    let resolvePermission;
-    recorder.hasPermission = new Promise((resolve) => (resolvePermission = resolve));
-    await press('Record');
+    const prompt = createDeferred();
+    recorder.hasPermission = prompt.promise;
+    await pressControl('Record');
     await changeAppState('inactive');
 
     return async (isGranted) => {
-      resolvePermission(isGranted);
+      prompt.resolve(isGranted);
       await changeAppState('active');
       await advanceTime();
     };
@@ -37,8 +34,8 @@ describe('the microphone permission', () => {
   test('acceptance check 11: Record explains a denied microphone and offers Open settings', async () => {
     const { recorder, system } = await renderWaterEditor();
     recorder.hasPermission = false;
-    await press('Record');
-    await press('Open settings');
+    await pressControl('Record');
+    await pressControl('Open settings');
 
     expect(screen.getByText('The microphone is blocked')).toBeOnTheScreen();
     expect(system.openSettings).toHaveBeenCalledTimes(1);
@@ -48,11 +45,11 @@ describe('the microphone permission', () => {
   test('works without a restart once it is granted in the system settings', async () => {
     const services = await renderWaterEditor();
     services.recorder.hasPermission = false;
-    await press('Record');
+    await pressControl('Record');
     await changeAppState('background');
     services.recorder.hasPermission = true;
     await changeAppState('active');
-    await recordFor(1000);
+    await recordAudio(1000);
 
     expect(screen.queryByText('The microphone is blocked')).toBeNull();
     expect(getStoredRecords(services, 'recording')).toHaveLength(1);
@@ -69,7 +66,7 @@ describe('the microphone permission', () => {
     expect(screen.getByText('0:01 / 0:15')).toBeOnTheScreen();
   });
 
-  test('is explained when its prompt is refused', async () => {
+  test('is explained when its prompt is denied', async () => {
     const answerPrompt = await openPermissionPrompt(await renderWaterEditor());
     await answerPrompt(false);
 
@@ -81,19 +78,19 @@ describe('the microphone permission', () => {
     const services = await renderWaterEditor();
     const startRecording = jest.spyOn(services.recorder, 'startRecording');
     const answerPrompt = await openPermissionPrompt(services);
-    await press('Back');
+    await pressControl('Back');
     await answerPrompt(true);
 
     expect(startRecording).not.toHaveBeenCalled();
   });
 });
 
-describe('the old recording stays', () => {
+describe('the old recording is kept', () => {
   test('when the new one is cancelled', async () => {
     const services = await renderWaterEditor([STORED_RECORDING]);
-    await press('Re-record');
+    await pressControl('Re-record');
     await advanceTime(3000);
-    await press('Cancel recording');
+    await pressControl('Cancel recording');
 
     expectStoredRecordingKept(services);
     expect(services.recorder.isRecording).toBe(false);
@@ -102,7 +99,7 @@ describe('the old recording stays', () => {
 
   test('when the new one is under 0.3 seconds, with a notice', async () => {
     const services = await renderWaterEditor([STORED_RECORDING]);
-    await recordFor(299);
+    await recordAudio(299);
 
     expect(screen.getByText('Too short')).toBeOnTheScreen();
     expectStoredRecordingKept(services);
@@ -111,7 +108,7 @@ describe('the old recording stays', () => {
   test('when the microphone does not start, with a notice', async () => {
     const services = await renderWaterEditor([STORED_RECORDING]);
     jest.spyOn(services.recorder, 'startRecording').mockRejectedValue(new Error('Input in use'));
-    await press('Re-record');
+    await pressControl('Re-record');
 
     expect(screen.getByText('The recording did not work')).toBeOnTheScreen();
     expectStoredRecordingKept(services);
@@ -121,11 +118,11 @@ describe('the old recording stays', () => {
     ['the new file is corrupt', 'recorder', 'writesCorruptFile', 'The recording did not work'],
     ['the new file cannot be loaded', 'speaker', 'isInterrupted', 'The recording did not work'],
     ['the new file cannot be copied', 'mediaStore', 'isFull', 'Not enough space'],
-    ['the new record cannot be written', 'keyValueStore', 'failsWrites', 'Not enough space'],
+    ['the new record cannot be written', 'keyValueStore', 'failsToWrite', 'Not enough space'],
   ])('when %s, with a notice', async (_cause, serviceName, failureFlag, expectedTitle) => {
     const services = await renderWaterEditor([STORED_RECORDING]);
     services[serviceName][failureFlag] = true;
-    await recordFor(4000);
+    await recordAudio(4000);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText('0:02')).toBeOnTheScreen();
@@ -136,7 +133,7 @@ describe('the old recording stays', () => {
   test('when the app is left before the microphone has started', async () => {
     const services = await renderWaterEditor([STORED_RECORDING]);
     services.recorder.hasPermission = new Promise((resolve) => setTimeout(resolve, 200, true));
-    await press('Re-record');
+    await pressControl('Re-record');
     await changeAppState('background');
     await advanceTime(20000);
 
@@ -146,7 +143,7 @@ describe('the old recording stays', () => {
   test('when the app is killed during the new one', async () => {
     const services = await renderWaterEditor([STORED_RECORDING]);
     services.recorder.stopRecording = () => new Promise(() => {});
-    await press('Re-record');
+    await pressControl('Re-record');
     await advanceTime(3000);
     await restartApp(services);
 
@@ -157,26 +154,26 @@ describe('the old recording stays', () => {
 test('a save that fails after Back is reported on the screen behind the editor', async () => {
   const { mediaStore } = await renderWaterEditor();
   mediaStore.isFull = true;
-  await press('Record');
+  await pressControl('Record');
   await advanceTime(2000);
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Not enough space')).toBeOnTheScreen();
 });
 
 describe('a tap on a recorded card', () => {
   async function tapWaterCard() {
-    await press('I want');
-    await press(WATER_TEXT);
+    await pressControl('I want');
+    await pressControl(WATER_TEXT);
   }
 
   test.each([
     ['missing', (files) => files.delete(filePath)],
     ['empty', (files) => files.set(filePath, { size: 0 })],
     ['corrupt', (files) => files.set(filePath, { isCorrupt: true })],
-  ])('speaks and removes the record when the file is %s', async (_state, damageFile) => {
+  ])('speaks and removes the record when the file is %s', async (_state, invalidateFile) => {
     const services = await renderAppWithRecords([STORED_RECORDING]);
-    damageFile(services.mediaStore.files);
+    invalidateFile(services.mediaStore.files);
     await tapWaterCard();
 
     expect(services.speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
@@ -184,7 +181,7 @@ describe('a tap on a recorded card', () => {
     expect(getFilePaths(services)).toEqual([]);
   });
 
-  test('speaks and removes nothing during a phone call', async () => {
+  test('speaks and keeps the recording during a phone call', async () => {
     const services = await renderAppWithRecords([STORED_RECORDING]);
     services.speaker.isInterrupted = true;
     await tapWaterCard();
@@ -193,7 +190,7 @@ describe('a tap on a recorded card', () => {
     expectStoredRecordingKept(services);
   });
 
-  test('speaks and removes nothing when the file loads at the second attempt', async () => {
+  test('speaks and keeps the recording when the file loads at the second attempt', async () => {
     const services = await renderAppWithRecords([STORED_RECORDING]);
     jest.spyOn(services.speaker, 'play').mockResolvedValueOnce('load-error');
     await tapWaterCard();
@@ -206,7 +203,7 @@ describe('a tap on a recorded card', () => {
 test('Play on a missing file speaks the sentence and offers Record again', async () => {
   const { mediaStore, speaker } = await renderWaterEditor([STORED_RECORDING]);
   mediaStore.files.delete(filePath);
-  await press('Play');
+  await pressControl('Play');
 
   expect(speaker.getSpokenTexts()).toEqual([WATER_TEXT]);
   expect(getButton('Record')).toBeOnTheScreen();

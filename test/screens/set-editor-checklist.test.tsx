@@ -1,14 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 import { cards } from '@/lib/content/library';
 import { createSetRecord } from '../fakes/records';
-import { press, typeText } from '../support/app';
-import { getStoredRecords, renderAdultRoute, WATER_TEXT } from '../support/cards-and-sets';
+import { WATER_TEXT } from '../support/constants';
+import { pressControl, typeText } from '../support/input';
+import { renderRoute } from '../support/navigation';
+import { getStoredRecords } from '../support/stored-data';
 
 const BASIC_NEEDS = ['want-no', 'want-help', 'want-toilet', 'body-hurts-here'];
 const ADD_BASIC_NEEDS = 'Add these four cards';
 
 function renderSetEditor(cardIds) {
-  return renderAdultRoute('/adult/sets/lesson', [createSetRecord('lesson', 'Lesson 1', cardIds)]);
+  return renderRoute('/adult/sets/lesson', [createSetRecord('lesson', 'Lesson 1', cardIds)]);
 }
 
 function getCheckbox(name) {
@@ -20,7 +22,7 @@ function getCardIds(predicate) {
 }
 
 async function expectSavedCardIds(services, expectedCardIds) {
-  await press('Save');
+  await pressControl('Save');
   const [{ cardIds }] = getStoredRecords(services, 'set');
   expect(new Set(cardIds)).toEqual(new Set(expectedCardIds));
 }
@@ -39,7 +41,7 @@ describe('select-all', () => {
     ['topic', 'Eating', (card) => card.topicId === 'know-eating'],
   ])('completes a partly selected %s', async (_level, title, isIncluded) => {
     const services = await renderSetEditor(['know-cup-thing']);
-    await press(`${title}, Select all`, 'checkbox');
+    await pressControl(`${title}, Select all`, 'checkbox');
 
     expect(getCheckbox(`${title}, Deselect all`)).toBeChecked();
     await expectSavedCardIds(services, getCardIds(isIncluded));
@@ -48,7 +50,7 @@ describe('select-all', () => {
   test('deselects a fully selected part and no other', async () => {
     const knowCardIds = getCardIds((card) => card.partId === 'know');
     const services = await renderSetEditor([...knowCardIds, 'want-water']);
-    await press('I know, Deselect all', 'checkbox');
+    await pressControl('I know, Deselect all', 'checkbox');
 
     await expectSavedCardIds(services, ['want-water']);
   });
@@ -56,7 +58,7 @@ describe('select-all', () => {
   test('during a search adds only the matches and keeps the hidden selection', async () => {
     const services = await renderSetEditor(['mind-sad']);
     await typeText('Search cards', 'milk');
-    await press('I want, Select all', 'checkbox');
+    await pressControl('I want, Select all', 'checkbox');
 
     const matchIds = getCardIds((card) => card.partId === 'want' && /milk/.test(card.textEn));
     await expectSavedCardIds(services, ['mind-sad', ...matchIds]);
@@ -65,13 +67,13 @@ describe('select-all', () => {
   test('during a search removes only the matches', async () => {
     const services = await renderSetEditor(['want-milk', 'want-coconut-water']);
     await typeText('Search cards', 'coconut');
-    await press('I want, Deselect all', 'checkbox');
+    await pressControl('I want, Deselect all', 'checkbox');
 
     await expectSavedCardIds(services, ['want-milk']);
   });
 });
 
-test('a search without a match says so', async () => {
+test('a search without a match shows the empty state', async () => {
   await renderSetEditor(['want-water']);
   await typeText('Search cards', 'zzz');
 
@@ -81,7 +83,7 @@ test('a search without a match says so', async () => {
 describe('Only selected', () => {
   test('lists the selected cards and no other', async () => {
     await renderSetEditor(['want-water', 'mind-sad']);
-    await press('Only selected', 'checkbox');
+    await pressControl('Only selected', 'checkbox');
 
     expect(screen.getAllByRole('checkbox', { name: /\.$/ })).toHaveLength(2);
     expect(getCheckbox(WATER_TEXT)).toBeChecked();
@@ -90,22 +92,22 @@ describe('Only selected', () => {
 
   test('keeps a card in view after it is unchecked', async () => {
     await renderSetEditor(['want-water', 'mind-sad']);
-    await press('Only selected', 'checkbox');
-    await press(WATER_TEXT, 'checkbox');
+    await pressControl('Only selected', 'checkbox');
+    await pressControl(WATER_TEXT, 'checkbox');
 
     expect(getCheckbox(WATER_TEXT)).not.toBeChecked();
   });
 
   test('says how to choose cards when none is selected', async () => {
-    await renderAdultRoute('/adult/sets/new');
-    await press('Only selected', 'checkbox');
+    await renderRoute('/adult/sets/new');
+    await pressControl('Only selected', 'checkbox');
 
     expect(screen.getByText(/Turn off Only selected/)).toBeOnTheScreen();
   });
 });
 
 describe('the basic needs', () => {
-  test('are never added unasked', async () => {
+  test('are never added automatically', async () => {
     const services = await renderSetEditor(['want-water']);
 
     await expectSavedCardIds(services, ['want-water']);
@@ -113,7 +115,7 @@ describe('the basic needs', () => {
 
   test('are added by one button while any of the four is missing', async () => {
     const services = await renderSetEditor(['want-water', 'want-help']);
-    await press(ADD_BASIC_NEEDS);
+    await pressControl(ADD_BASIC_NEEDS);
 
     await expectSavedCardIds(services, ['want-water', ...BASIC_NEEDS]);
   });
@@ -126,8 +128,8 @@ describe('the basic needs', () => {
 
   test('appear in Only selected when they are added', async () => {
     await renderSetEditor(['want-water']);
-    await press('Only selected', 'checkbox');
-    await press(ADD_BASIC_NEEDS);
+    await pressControl('Only selected', 'checkbox');
+    await pressControl(ADD_BASIC_NEEDS);
 
     expect(getCheckbox('It hurts here.')).toBeChecked();
   });
@@ -135,7 +137,7 @@ describe('the basic needs', () => {
 
 test('an unknown card id is not counted, and is kept by a save', async () => {
   const services = await renderSetEditor(['want-water', 'retired-card']);
-  await press(ADD_BASIC_NEEDS);
+  await pressControl(ADD_BASIC_NEEDS);
 
   expect(screen.getByText('5 cards selected')).toBeOnTheScreen();
   await expectSavedCardIds(services, ['want-water', 'retired-card', ...BASIC_NEEDS]);
@@ -143,10 +145,10 @@ test('an unknown card id is not counted, and is kept by a save', async () => {
 
 test('checking a card re-renders its row and its two headers, and no other row', async () => {
   await renderSetEditor(['want-water']);
-  await press('Eating');
+  await pressControl('Eating');
   // An element receives a new props object whenever its row renders.
   const previousProps = new Map(screen.getAllByRole('checkbox').map((row) => [row, row.props]));
-  await press('This is a cup.', 'checkbox');
+  await pressControl('This is a cup.', 'checkbox');
 
   const renderedRows = screen
     .getAllByRole('checkbox')

@@ -1,27 +1,31 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createSetRecord } from '../fakes/records';
-import { advanceTime, changeAppState, press, typeText } from '../support/app';
-import { getButton, getStoredRecords, renderAdultRoute } from '../support/cards-and-sets';
+import { advanceTime, suspendApp } from '../support/app';
+import { ADULT_LOCK_TIMEOUT_MS } from '../support/constants';
+import { pressControl, typeText } from '../support/input';
+import { renderRoute } from '../support/navigation';
+import { getButton } from '../support/queries';
+import { getStoredRecords } from '../support/stored-data';
 
 const LESSON = createSetRecord('lesson', 'Lesson 1', ['want-water']);
 const UNSAVED_TITLE = 'Leave without saving?';
 
 async function renderNewSetEditor(records = []) {
-  const services = await renderAdultRoute('/adult/sets', records);
-  await press('New set');
+  const services = await renderRoute('/adult/sets', records);
+  await pressControl('New set');
   return services;
 }
 
 async function renderLessonEditor() {
-  const services = await renderAdultRoute('/adult/sets', [LESSON]);
-  await press('Actions for Lesson 1');
-  await press('Edit');
+  const services = await renderRoute('/adult/sets', [LESSON]);
+  await pressControl('Actions for Lesson 1');
+  await pressControl('Edit');
   return services;
 }
 
 async function fillForm(name) {
   await typeText('Set name', name);
-  await press('Eating, Select all', 'checkbox');
+  await pressControl('Eating, Select all', 'checkbox');
 }
 
 function expectSetsScreen() {
@@ -48,25 +52,25 @@ describe('the name', () => {
   test.each([
     ['in another case with spaces around it', ' bài 1 '],
     ['in decomposed form', 'Bài 1'.normalize('NFD')],
-  ])('clashes with the same name %s', async (_variant, name) => {
+  ])('conflicts with the same name %s', async (_variant, name) => {
     await renderNewSetEditor([createSetRecord('first', 'Bài 1', ['want-water'])]);
     await fillForm(name);
 
     expect(screen.getByText('Name already used')).toBeOnTheScreen();
   });
 
-  test('does not clash with one that differs in a tone mark', async () => {
+  test('does not conflict with one that differs in a tone mark', async () => {
     await renderNewSetEditor([createSetRecord('first', 'Bé', ['want-water'])]);
     await fillForm('Bè');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('radio', { name: 'Bè' })).toBeOnTheScreen();
   });
 
-  test('does not clash with the stored name of the same set', async () => {
+  test('does not conflict with the stored name of the same set', async () => {
     const services = await renderLessonEditor();
     await typeText('Set name', 'LESSON 1');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getStoredRecords(services, 'set')).toMatchObject([{ id: 'lesson', name: 'LESSON 1' }]);
   });
@@ -75,12 +79,12 @@ describe('the name', () => {
     const name = 'ệ'.repeat(40);
     const services = await renderNewSetEditor();
     await fillForm(` ${name.normalize('NFD')} `);
-    await press('Save');
+    await pressControl('Save');
 
     expect(getStoredRecords(services, 'set')).toMatchObject([{ name }]);
   });
 
-  test('is refused at 41 characters', async () => {
+  test('is rejected at 41 characters', async () => {
     await renderNewSetEditor();
     await fillForm('a'.repeat(41));
 
@@ -117,9 +121,9 @@ describe('Save', () => {
   test('that fails keeps the stored set and the form', async () => {
     const services = await renderLessonEditor();
     await typeText('Set name', 'Monday');
-    await press('Add these four cards');
-    services.keyValueStore.failsWrites = true;
-    await press('Save');
+    await pressControl('Add these four cards');
+    services.keyValueStore.failsToWrite = true;
+    await pressControl('Save');
 
     expect(screen.getByText('Not enough space')).toBeOnTheScreen();
     expect(screen.getByLabelText('Set name')).toHaveDisplayValue('Monday');
@@ -130,10 +134,10 @@ describe('Save', () => {
   test('works at the second attempt once there is space', async () => {
     const { keyValueStore } = await renderNewSetEditor();
     await fillForm('Monday');
-    keyValueStore.failsWrites = true;
-    await press('Save');
-    keyValueStore.failsWrites = false;
-    await press('Save');
+    keyValueStore.failsToWrite = true;
+    await pressControl('Save');
+    keyValueStore.failsToWrite = false;
+    await pressControl('Save');
 
     expect(screen.getByRole('radio', { name: 'Monday' })).toBeOnTheScreen();
     expect(screen.queryByText('Not enough space')).toBeNull();
@@ -143,11 +147,11 @@ describe('Save', () => {
 describe('leaving', () => {
   test.each([
     ['name', () => typeText('Set name', 'Monday')],
-    ['selection', () => press('Eating, Select all', 'checkbox')],
-  ])('asks first when the %s has changed', async (_field, changeField) => {
+    ['selection', () => pressControl('Eating, Select all', 'checkbox')],
+  ])('asks for confirmation when the %s has changed', async (_field, changeField) => {
     await renderLessonEditor();
     await changeField();
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText(UNSAVED_TITLE)).toBeOnTheScreen();
   });
@@ -156,8 +160,8 @@ describe('leaving', () => {
     await renderLessonEditor();
     await fillForm('Monday');
     await typeText('Set name', 'Lesson 1');
-    await press('Eating, Deselect all', 'checkbox');
-    await press('Back');
+    await pressControl('Eating, Deselect all', 'checkbox');
+    await pressControl('Back');
 
     expectSetsScreen();
   });
@@ -165,8 +169,8 @@ describe('leaving', () => {
   test('is cancelled by Keep editing, with the form intact', async () => {
     await renderLessonEditor();
     await typeText('Set name', 'Monday');
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.queryByText(UNSAVED_TITLE)).toBeNull();
     expect(screen.getByLabelText('Set name')).toHaveDisplayValue('Monday');
@@ -175,8 +179,8 @@ describe('leaving', () => {
   test('by Discard keeps the stored set', async () => {
     const services = await renderLessonEditor();
     await fillForm('Monday');
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expectSetsScreen();
     expect(getStoredRecords(services, 'set')).toEqual([LESSON.data]);
@@ -185,9 +189,7 @@ describe('leaving', () => {
   test('for five minutes locks adult mode even with unsaved changes', async () => {
     await renderLessonEditor();
     await fillForm('Monday');
-    await changeAppState('background');
-    await advanceTime(5 * 60 * 1000);
-    await changeAppState('active');
+    await suspendApp(ADULT_LOCK_TIMEOUT_MS);
 
     expect(getButton('For adults')).toBeOnTheScreen();
     expect(screen.queryByText(UNSAVED_TITLE)).toBeNull();
@@ -197,7 +199,7 @@ describe('leaving', () => {
 test.each(['deleted-set', 'constructor'])(
   'the route of the unknown set "%s" says that the set does not exist',
   async (setId) => {
-    await renderAdultRoute(`/adult/sets/${setId}`);
+    await renderRoute(`/adult/sets/${setId}`);
 
     expect(screen.getByText('This set does not exist')).toBeOnTheScreen();
   },

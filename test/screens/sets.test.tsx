@@ -1,21 +1,19 @@
 import { screen } from 'expo-router/testing-library';
 import { cards } from '@/lib/content/library';
 import { createPhotoRecord, createSetRecord, createSettingsRecord } from '../fakes/records';
-import { fireLongPress, press, restartApp, typeText } from '../support/app';
-import {
-  getButton,
-  getStoredRecords,
-  pressInDialog,
-  renderAdultRoute,
-} from '../support/cards-and-sets';
+import { restartApp } from '../support/app';
+import { fireLongPress, pressControl, pressInDialog, typeText } from '../support/input';
+import { renderRoute } from '../support/navigation';
+import { getButton } from '../support/queries';
+import { getStoredRecords } from '../support/stored-data';
 
 const LESSON = createSetRecord('lesson', 'Lesson 1', ['want-water', 'mind-sad']);
 const MEALS = createSetRecord('meals', 'Meals', ['want-milk']);
 const LESSON_ACTIVE = createSettingsRecord({ activeSetId: 'lesson' });
-const NO_SET = 'All cards (no set)';
+const NO_SET_LABEL = 'All cards (no set)';
 
 function renderSets(records = []) {
-  return renderAdultRoute('/adult/sets', records);
+  return renderRoute('/adult/sets', records);
 }
 
 function getRadio(name) {
@@ -23,8 +21,8 @@ function getRadio(name) {
 }
 
 async function chooseAction(setName, actionLabel) {
-  await press(`Actions for ${setName}`);
-  await press(actionLabel);
+  await pressControl(`Actions for ${setName}`);
+  await pressControl(actionLabel);
 }
 
 async function deleteSet(setName) {
@@ -39,7 +37,7 @@ function getStoredNames(services) {
 test('without sets, all cards are active and the screen says what sets are for', async () => {
   await renderSets();
 
-  expect(getRadio(NO_SET)).toBeChecked();
+  expect(getRadio(NO_SET_LABEL)).toBeChecked();
   expect(screen.getByText(/A set shows your child only the cards you choose/)).toBeOnTheScreen();
 });
 
@@ -57,15 +55,15 @@ test('a row shows the pictures of its cards', async () => {
 
 test('one tap makes a set the only active entry', async () => {
   await renderSets([LESSON, MEALS, LESSON_ACTIVE]);
-  await press('Meals', 'radio');
+  await pressControl('Meals', 'radio');
 
   expect(screen.getByRole('radio', { checked: true })).toBe(getRadio('Meals'));
 });
 
 test('Return to child mode opens Home, which names the active set', async () => {
   await renderSets([LESSON]);
-  await press('Lesson 1', 'radio');
-  await press('Return to child mode');
+  await pressControl('Lesson 1', 'radio');
+  await pressControl('Return to child mode');
 
   expect(screen.getByRole('heading', { name: 'Lesson 1' })).toBeOnTheScreen();
   expect(getButton('I want')).toBeEnabled();
@@ -73,7 +71,7 @@ test('Return to child mode opens Home, which names the active set', async () => 
 
 test.each([
   ['a long press', () => fireLongPress('set-lesson')],
-  ['the menu button', () => press('Actions for Lesson 1')],
+  ['the menu button', () => pressControl('Actions for Lesson 1')],
 ])('%s offers edit, rename, duplicate and delete', async (_trigger, openMenu) => {
   await renderSets([LESSON, MEALS]);
   await openMenu();
@@ -88,7 +86,7 @@ describe('Rename', () => {
   async function renameLesson(name) {
     await chooseAction('Lesson 1', 'Rename');
     await typeText('Set name', name);
-    await press('Save');
+    await pressControl('Save');
   }
 
   test('stores the trimmed name and keeps the cards', async () => {
@@ -101,7 +99,7 @@ describe('Rename', () => {
     ]);
   });
 
-  test('refuses the name of another set', async () => {
+  test('rejects the name of another set', async () => {
     const services = await renderSets([LESSON, MEALS]);
     await renameLesson('MEALS');
 
@@ -111,7 +109,7 @@ describe('Rename', () => {
 
   test('keeps the stored name and the typed one when the save fails', async () => {
     const services = await renderSets([LESSON]);
-    services.keyValueStore.failsWrites = true;
+    services.keyValueStore.failsToWrite = true;
     await renameLesson('Monday');
 
     expect(screen.getByText('Not enough space')).toBeOnTheScreen();
@@ -120,7 +118,7 @@ describe('Rename', () => {
   });
 });
 
-test('Duplicate gives each copy a free name and the same cards', async () => {
+test('Duplicate gives each copy an unused name and the same cards', async () => {
   await renderSets([LESSON]);
   await chooseAction('Lesson 1', 'Duplicate');
   await chooseAction('Lesson 1', 'Duplicate');
@@ -133,12 +131,12 @@ describe('Delete', () => {
   test('acceptance check 9: deleting the active set restores all cards', async () => {
     const services = await renderSets([LESSON, LESSON_ACTIVE]);
     await deleteSet('Lesson 1');
-    await press('Return to child mode');
+    await pressControl('Return to child mode');
 
     expect(screen.getByRole('heading', { name: 'All cards' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { disabled: true })).toBeNull();
     expect(JSON.parse(services.keyValueStore.disk.get('settings')).data.activeSetId).toBeNull();
-    await press('I want');
+    await pressControl('I want');
     expect(getButton('Please help me.')).toBeOnTheScreen();
   });
 
@@ -150,17 +148,17 @@ describe('Delete', () => {
     expect(getStoredNames(services)).toEqual(['Lesson 1']);
   });
 
-  test('keeps the set when the question is cancelled', async () => {
+  test('keeps the set when the confirmation is cancelled', async () => {
     const services = await renderSets([LESSON]);
     await chooseAction('Lesson 1', 'Delete');
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(getStoredNames(services)).toEqual(['Lesson 1']);
   });
 
-  test('keeps the set and says so when storage fails', async () => {
+  test('keeps the set and shows a notice when storage fails', async () => {
     const { keyValueStore } = await renderSets([LESSON, LESSON_ACTIVE]);
-    keyValueStore.failsWrites = true;
+    keyValueStore.failsToWrite = true;
     await deleteSet('Lesson 1');
 
     expect(screen.getByText('It could not be deleted')).toBeOnTheScreen();
@@ -184,9 +182,9 @@ describe('with many sets of every card', () => {
   });
 
   test.each([
-    ['New set', () => press('New set')],
+    ['New set', () => pressControl('New set')],
     ['Duplicate', () => chooseAction('Set 0', 'Duplicate')],
-  ])('%s refuses the 201st set with a message', async (_label, addSet) => {
+  ])('%s rejects the 201st set with a message', async (_label, addSet) => {
     const services = await renderSets(createFullSets(200));
     await addSet();
 
@@ -201,22 +199,22 @@ describe.each(['<b>{{count}}</b> $t(home)', '{{name}} $& $t(common.save)'])(
   (name) => {
     const records = [createSetRecord('lesson', name, ['want-water']), LESSON_ACTIVE];
 
-    test('in the list, its menu and the delete question', async () => {
+    test('in the list, its menu and the delete confirmation', async () => {
       await renderSets(records);
       expect(getRadio(name)).toBeOnTheScreen();
-      await press(`Actions for ${name}`);
+      await pressControl(`Actions for ${name}`);
       expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
-      await press('Delete');
+      await pressControl('Delete');
       expect(screen.getByText(`Delete the set "${name}"?`)).toBeOnTheScreen();
     });
 
     test('in the adult menu and in the set filter of the card list', async () => {
       await renderSets(records);
-      await press('Back');
+      await pressControl('Back');
       expect(screen.getByText(`Active: ${name}`)).toBeOnTheScreen();
-      await press('Browse and edit cards');
-      await press('Set');
-      await press(name, 'radio');
+      await pressControl('Browse and edit cards');
+      await pressControl('Set');
+      await pressControl(name, 'radio');
       expect(getButton(`Set, ${name}`)).toHaveTextContent(name);
     });
 
@@ -224,7 +222,7 @@ describe.each(['<b>{{count}}</b> $t(home)', '{{name}} $& $t(common.save)'])(
       const services = await renderSets([LESSON, LESSON_ACTIVE]);
       await chooseAction('Lesson 1', 'Rename');
       await typeText('Set name', name);
-      await press('Save');
+      await pressControl('Save');
       await restartApp(services);
 
       expect(screen.getByRole('heading', { name })).toBeOnTheScreen();

@@ -1,24 +1,18 @@
 import Slider from '@react-native-community/slider';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { createRecordingRecord } from '../fakes/records';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createRecordingRecord, createServicesWithSettings } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
 import { createVoice, ENGLISH_VOICE, VIETNAMESE_VOICE } from '../fakes/speaker';
-import { advanceTime, openAdultMenu, press, renderApp, restartApp } from '../support/app';
-import {
-  chooseOption,
-  createServicesWithSettings,
-  openSettings,
-  returnToChildMode,
-} from '../support/settings';
+import { advanceTime, renderApp, restartApp } from '../support/app';
+import { chooseOption, pressControl } from '../support/input';
+import { openAdultMenu, openSettings, renderRoute, returnToChildMode } from '../support/navigation';
+import { getButton } from '../support/queries';
 
 const VOICES = [
   ENGLISH_VOICE,
   createVoice('Daniel', 'en'),
   ...['Linh', 'Mai', 'Nam'].map((id) => createVoice(id, 'vi')),
 ];
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function renderSettings(services = createFakeServices()) {
   await renderApp(services);
@@ -32,21 +26,25 @@ function createServicesWithVoices(voices, settings = {}) {
   return services;
 }
 
-async function testVoice({ speaker }) {
-  await press(/^(Test voice|Nghe thử giọng đọc)$/);
+async function runVoiceTest({ speaker }) {
+  await pressControl(/^(Test voice|Nghe thử giọng đọc)$/);
   return speaker.calls.at(-1);
 }
 
-test('a language applies to the interface at once', async () => {
+test('a language applies to the interface immediately', async () => {
   await renderSettings();
   await chooseOption('Language', 'Tiếng Việt');
 
   expect(screen.getByRole('heading', { name: 'Cài đặt' })).toBeOnTheScreen();
 });
 
-test('the dialect shows only for Vietnamese, and starts as Northern', async () => {
+test('the dialect is hidden in English', async () => {
   await renderSettings();
   expect(screen.queryByText('Dialect')).toBeNull();
+});
+
+test('the default dialect is Northern', async () => {
+  await renderSettings();
 
   await chooseOption('Language', 'Tiếng Việt');
   expect(getButton('Vùng miền, Miền Bắc')).toBeOnTheScreen();
@@ -63,18 +61,18 @@ test("a switch of dialect says that the other dialect's recordings are kept", as
 
 test('language, dialect and rate survive a restart', async () => {
   const services = await renderSettings();
-  await press('Faster');
+  await pressControl('Faster');
   await chooseOption('Language', 'Tiếng Việt');
   await chooseOption('Vùng miền', 'Miền Nam');
   await restartApp(services);
-  await press('Con muốn');
-  await press('Con muốn uống nước.');
+  await pressControl('Con muốn');
+  await pressControl('Con muốn uống nước.');
 
   expect(services.speaker.calls.at(-1)).toMatchObject({ locale: 'vi-S', rate: 0.5 });
 });
 
 describe('the voice', () => {
-  test('is heard as soon as it is chosen', async () => {
+  test('speaks a sample as soon as it is chosen', async () => {
     const { speaker } = await renderSettings(createServicesWithVoices(VOICES));
     await chooseOption('Voice', 'Daniel');
 
@@ -91,18 +89,23 @@ describe('the voice', () => {
     await restartApp(services);
     await openSettings();
 
-    expect(await testVoice(services)).toMatchObject({ locale: 'vi-S', voiceId: 'Nam' });
+    expect(await runVoiceTest(services)).toMatchObject({ locale: 'vi-S', voiceId: 'Nam' });
     await chooseOption('Vùng miền', 'Miền Bắc');
-    expect(await testVoice(services)).toMatchObject({ locale: 'vi-N', voiceId: 'Mai' });
+    expect(await runVoiceTest(services)).toMatchObject({ locale: 'vi-N', voiceId: 'Mai' });
     await chooseOption('Ngôn ngữ', 'English');
-    expect(await testVoice(services)).toMatchObject({ locale: 'en', voiceId: 'Daniel' });
+    expect(await runVoiceTest(services)).toMatchObject({ locale: 'en', voiceId: 'Daniel' });
   });
 
   test.each([
     ['installed', [ENGLISH_VOICE], {}, /has a voice for this language/],
     ['missing', [VIETNAMESE_VOICE], {}, /No voice is installed/],
     ['not listed in time', new Promise(() => {}), {}, /did not list its voices/],
-    ['gone since it was chosen', VOICES, { voiceIds: { en: 'Karen' } }, /another voice speaks/],
+    [
+      'uninstalled since it was chosen',
+      VOICES,
+      { voiceIds: { en: 'Karen' } },
+      /another voice speaks/,
+    ],
     ['shared by both dialects', [VIETNAMESE_VOICE], { language: 'vi' }, /dùng chung một giọng/],
   ])('has a status when it is %s', async (_title, voices, settings, expectedStatus) => {
     await renderSettings(createServicesWithVoices(voices, settings));
@@ -117,33 +120,38 @@ describe('the voice test', () => {
     const recording = createRecordingRecord('want-water');
     const services = await renderSettings(createServicesWithSettings({}, [recording]));
 
-    expect(await testVoice(services)).toMatchObject({ type: 'speak', locale: 'en', rate: 0.45 });
+    expect(await runVoiceTest(services)).toMatchObject({ type: 'speak', locale: 'en', rate: 0.45 });
   });
 
-  test('says so when another voice takes over from one that fails', async () => {
+  test('reports the fallback from a voice that fails', async () => {
     const services = createServicesWithVoices(VOICES, { voiceIds: { en: 'Daniel' } });
     services.speaker.failingVoiceIds.add('Daniel');
     await renderSettings(services);
 
-    expect(await testVoice(services)).toMatchObject({ voiceId: ENGLISH_VOICE.id });
+    expect(await runVoiceTest(services)).toMatchObject({ voiceId: ENGLISH_VOICE.id });
     expect(screen.getByText(/another voice speaks/)).toBeOnTheScreen();
   });
 
-  test('explains its silence when the voice is missing', async () => {
+  test('shows a notice when the voice is missing', async () => {
     const { speaker } = await renderSettings(createServicesWithVoices([VIETNAMESE_VOICE]));
-    await press('Test voice');
+    await pressControl('Test voice');
 
     expect(screen.getByText('This language has no voice on this device')).toBeOnTheScreen();
     expect(speaker.getSpokenTexts()).toEqual([]);
   });
 
-  test('says that sound is off, and offers to turn it on', async () => {
+  test('shows a notice and does not speak when sound is off', async () => {
     const { speaker } = await renderSettings(createServicesWithSettings({ soundOn: false }));
-    await press('Test voice');
+    await pressControl('Test voice');
     expect(screen.getByText('Sound is off')).toBeOnTheScreen();
     expect(speaker.getSpokenTexts()).toEqual([]);
+  });
 
-    await press('Turn sound on');
+  test('has a sound-off notice that turns sound on', async () => {
+    await renderSettings(createServicesWithSettings({ soundOn: false }));
+    await pressControl('Test voice');
+
+    await pressControl('Turn sound on');
     expect(getButton('Sound on')).toBeOnTheScreen();
     expect(screen.queryByText('Sound is off')).toBeNull();
   });
@@ -154,7 +162,7 @@ describe('the speech rate', () => {
     const services = await renderSettings();
     fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', Math.fround(0.3));
 
-    expect(await testVoice(services)).toMatchObject({ rate: 0.3 });
+    expect(await runVoiceTest(services)).toMatchObject({ rate: 0.3 });
   });
 
   test.each([
@@ -162,7 +170,7 @@ describe('the speech rate', () => {
     ['Faster', 0.65, '0.70'],
   ])('%s goes from %d to the limit %s', async (buttonName, ttsRate, expectedText) => {
     await renderSettings(createServicesWithSettings({ ttsRate }));
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(getButton(buttonName)).toBeDisabled();
@@ -179,8 +187,8 @@ describe('the speech rate', () => {
 describe('a failed save', () => {
   async function changeRateOnFullDisk() {
     const services = await renderSettings();
-    services.keyValueStore.failsWrites = true;
-    await press('Faster');
+    services.keyValueStore.failsToWrite = true;
+    await pressControl('Faster');
     return services;
   }
 
@@ -201,8 +209,8 @@ describe('a failed save', () => {
 
   test('is retried by the next change, which clears the message', async () => {
     const services = await changeRateOnFullDisk();
-    services.keyValueStore.failsWrites = false;
-    await press('Large', 'radio');
+    services.keyValueStore.failsToWrite = false;
+    await pressControl('Large', 'radio');
     expect(screen.queryByText('Not enough space')).toBeNull();
 
     await restartApp(services);
@@ -234,11 +242,8 @@ test.each([
   '/adult/about',
   '/adult/licences',
 ])('the screen at %s has a working Sound toggle', async (pathname) => {
-  await renderApp();
-  if (pathname.startsWith('/adult')) await openAdultMenu();
-  act(() => router.navigate(pathname));
-  await advanceTime();
-  await press('Sound on');
+  await renderRoute(pathname);
+  await pressControl('Sound on');
 
   expect(screen).toHavePathname(pathname);
   expect(getButton('Sound off')).toBeOnTheScreen();

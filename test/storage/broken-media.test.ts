@@ -5,7 +5,9 @@ import {
   createRecordingRecord,
   createServicesWithRecords,
 } from '../fakes/records';
-import { advanceTime, createDeferred, launchStore } from '../support/store';
+import { advanceTime } from '../support/clock';
+import { createDeferred } from '../support/promises';
+import { launchStore } from '../support/store';
 
 const RECORDING = createRecordingRecord('want-water');
 const PHOTO = createPhotoRecord('want-water');
@@ -16,21 +18,21 @@ const BROKEN_FILES = [
   ['fails to load twice', (files, filePath) => files.set(filePath, { isCorrupt: true })],
 ];
 
-function launchWithMedia() {
+function launchStoreWithMedia() {
   return launchStore(createServicesWithRecords([RECORDING, PHOTO]));
 }
 
-/** Returns the types of media that the store shows, after checking that a restart agrees. */
+/** Returns the types of media that the store shows, after checking that a restart loads the same records. */
 async function getMediaTypes(app) {
   const records = app.getRecords();
   expect((await app.restart()).getRecords()).toEqual(records);
   return ['photos', 'recordings'].filter((type) => Object.keys(records[type]).length > 0);
 }
 
-describe.each(BROKEN_FILES)('a file that %s', (_description, breakFile) => {
+describe.each(BROKEN_FILES)('a file that %s', (_description, invalidateFile) => {
   test('falls back to speech for the same tap', async () => {
-    const app = await launchWithMedia();
-    breakFile(app.mediaStore.files, RECORDING.data.filePath);
+    const app = await launchStoreWithMedia();
+    invalidateFile(app.mediaStore.files, RECORDING.data.filePath);
     await app.tapCard('want-water');
 
     expect(app.speaker.getSpokenTexts()).toEqual(['I want some water.']);
@@ -38,8 +40,8 @@ describe.each(BROKEN_FILES)('a file that %s', (_description, breakFile) => {
   });
 
   test('is removed with its recording record on a tap', async () => {
-    const app = await launchWithMedia();
-    breakFile(app.mediaStore.files, RECORDING.data.filePath);
+    const app = await launchStoreWithMedia();
+    invalidateFile(app.mediaStore.files, RECORDING.data.filePath);
     await app.tapCard('want-water');
 
     expect(await getMediaTypes(app)).toEqual(['photos']);
@@ -47,8 +49,8 @@ describe.each(BROKEN_FILES)('a file that %s', (_description, breakFile) => {
   });
 
   test('is removed with its photo record when it fails to show', async () => {
-    const app = await launchWithMedia();
-    breakFile(app.mediaStore.files, PHOTO.data.filePath);
+    const app = await launchStoreWithMedia();
+    invalidateFile(app.mediaStore.files, PHOTO.data.filePath);
     await app.dispatch(removeMediaIfBroken(PHOTO));
 
     expect(await getMediaTypes(app)).toEqual(['recordings']);
@@ -56,15 +58,15 @@ describe.each(BROKEN_FILES)('a file that %s', (_description, breakFile) => {
   });
 
   test('keeps its record until it is used', async () => {
-    const app = await launchWithMedia();
-    breakFile(app.mediaStore.files, RECORDING.data.filePath);
+    const app = await launchStoreWithMedia();
+    invalidateFile(app.mediaStore.files, RECORDING.data.filePath);
 
     expect(await getMediaTypes(app)).toEqual(['photos', 'recordings']);
   });
 
   test('keeps its record while the app is in the background', async () => {
-    const app = await launchWithMedia();
-    breakFile(app.mediaStore.files, PHOTO.data.filePath);
+    const app = await launchStoreWithMedia();
+    invalidateFile(app.mediaStore.files, PHOTO.data.filePath);
     await app.dispatch(enterBackground());
     await app.dispatch(removeMediaIfBroken(PHOTO));
 
@@ -100,7 +102,7 @@ test.each([
     },
   ],
 ])('a tap speaks and the recording is kept when %s', async (_description, injectFault) => {
-  const app = await launchWithMedia();
+  const app = await launchStoreWithMedia();
   injectFault(app);
   await app.tapCard('want-water');
 
@@ -109,7 +111,7 @@ test.each([
 });
 
 test('a photo that fails to show once, but decodes, is kept', async () => {
-  const app = await launchWithMedia();
+  const app = await launchStoreWithMedia();
   await app.dispatch(removeMediaIfBroken(PHOTO));
 
   expect(await getMediaTypes(app)).toEqual(['photos', 'recordings']);
@@ -117,7 +119,7 @@ test('a photo that fails to show once, but decodes, is kept', async () => {
 
 describe('while the second load of a corrupt recording is pending', () => {
   async function startSecondLoad() {
-    const app = await launchWithMedia();
+    const app = await launchStoreWithMedia();
     const secondLoad = createDeferred();
     jest.spyOn(app.speaker, 'loadAudio').mockReturnValueOnce(secondLoad.promise);
     app.mediaStore.files.set(RECORDING.data.filePath, { isCorrupt: true });
@@ -138,7 +140,7 @@ describe('while the second load of a corrupt recording is pending', () => {
     expect(await getMediaTypes(app)).toEqual(['photos', 'recordings']);
   });
 
-  test('a new recording of the card is not removed in its stead', async () => {
+  test('a new recording of the card is not removed instead', async () => {
     const { app, failSecondLoad } = await startSecondLoad();
     await app.recordCard('want-water');
     await failSecondLoad();
@@ -164,7 +166,7 @@ test('new media survive a cleared cache and a changed documents path', async () 
 
 describe('deleting', () => {
   test('keeps the record, with a notice, when the file cannot be deleted', async () => {
-    const app = await launchWithMedia();
+    const app = await launchStoreWithMedia();
     app.mediaStore.deleteFile = () => Promise.reject(new Error('Permission denied'));
     await app.dispatch(deleteMedia(RECORDING));
 
@@ -173,8 +175,8 @@ describe('deleting', () => {
   });
 
   test('frees the file on a full disk', async () => {
-    const app = await launchWithMedia();
-    app.keyValueStore.failsWrites = true;
+    const app = await launchStoreWithMedia();
+    app.keyValueStore.failsToWrite = true;
     await app.dispatch(deleteMedia(RECORDING));
 
     expect(app.getRecords().recordings).toEqual({});
@@ -183,7 +185,7 @@ describe('deleting', () => {
   });
 
   test('a recording stops its playback', async () => {
-    const app = await launchWithMedia();
+    const app = await launchStoreWithMedia();
     await app.tapCard('want-water');
     await app.dispatch(deleteMedia(RECORDING));
 

@@ -35,6 +35,12 @@ export function listMedia(app) {
   ];
 }
 
+/** Returns the snapshot value that the file of the media `record` holds, if the file exists. */
+export function readFileValue({ mediaStore }, record) {
+  const file = mediaStore.files.get(record.data.filePath);
+  return file?.durationMs ?? file?.width;
+}
+
 export function takeSnapshot(app) {
   const { language, dialect, activeSetId } = app.getSettings();
   const locale = language === 'en' ? 'en' : { north: 'vi-N', south: 'vi-S' }[dialect];

@@ -1,9 +1,9 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { selectVisibleCards } from '@/lib/store/selectors';
+import storedValues from '../fixtures/format-1/stored-values.json';
 import { createFakeServices } from '../fakes/services';
 import { VIETNAMESE_VOICE } from '../fakes/speaker';
-import storedValues from '../fixtures/format-1/stored-values.json';
 import { launchStore } from '../support/store';
 
 // The fixture is what released versions have stored. Never edit it: add one for a new format.

@@ -1,22 +1,33 @@
 import { launchStore } from '../support/store';
-import { COMMANDS, listMedia, takeSnapshot } from './commands';
+import { COMMANDS, listMedia, readFileValue, takeSnapshot } from './commands';
 import { createFaultableServices, PLATFORMS, restartWithFault } from './fault-injection';
 
-const OLD = { cardId: 'want-water', setId: 'a', locale: 'vi-N', cardCount: 2, serial: 1000 };
-const NEW = { ...OLD, locale: 'vi-S', serial: 2000 };
-const LARGE = { cardCount: 100 };
+const OLD_ARGUMENTS = {
+  cardId: 'want-water',
+  setId: 'a',
+  locale: 'vi-N',
+  cardCount: 2,
+  serial: 1000,
+};
+const NEW_ARGUMENTS = { ...OLD_ARGUMENTS, locale: 'vi-S', serial: 2000 };
+const LARGE_SET_ARGUMENTS = { cardCount: 100 };
 
 const RECORD_SAVES = [
-  ['a first recording', 'record', null, NEW],
-  ['a replaced recording', 'record', OLD, NEW],
-  ['a first photo', 'replacePhoto', null, NEW],
-  ['a replaced photo', 'replacePhoto', OLD, NEW],
-  ['a new set', 'saveSet', null, NEW],
-  ['a growing set', 'saveSet', OLD, { ...NEW, ...LARGE }],
-  ['a shrinking set', 'saveSet', { ...OLD, ...LARGE }, NEW],
-  ['a large set', 'saveSet', { ...OLD, ...LARGE }, { ...NEW, ...LARGE }],
+  ['a first recording', 'record', null, NEW_ARGUMENTS],
+  ['a replaced recording', 'record', OLD_ARGUMENTS, NEW_ARGUMENTS],
+  ['a first photo', 'replacePhoto', null, NEW_ARGUMENTS],
+  ['a replaced photo', 'replacePhoto', OLD_ARGUMENTS, NEW_ARGUMENTS],
+  ['a new set', 'saveSet', null, NEW_ARGUMENTS],
+  ['a growing set', 'saveSet', OLD_ARGUMENTS, { ...NEW_ARGUMENTS, ...LARGE_SET_ARGUMENTS }],
+  ['a shrinking set', 'saveSet', { ...OLD_ARGUMENTS, ...LARGE_SET_ARGUMENTS }, NEW_ARGUMENTS],
+  [
+    'a large set',
+    'saveSet',
+    { ...OLD_ARGUMENTS, ...LARGE_SET_ARGUMENTS },
+    { ...NEW_ARGUMENTS, ...LARGE_SET_ARGUMENTS },
+  ],
 ];
-const ALL_SAVES = [...RECORD_SAVES, ['settings', 'changeLocale', OLD, NEW]];
+const ALL_SAVES = [...RECORD_SAVES, ['settings', 'changeLocale', OLD_ARGUMENTS, NEW_ARGUMENTS]];
 
 /** Yields one app for each step of the save, after running it with a `faultType` at that step. */
 async function* saveWithFaultAtEachStep(platform, faultType, [name, oldArguments, newArguments]) {
@@ -34,8 +45,7 @@ async function* saveWithFaultAtEachStep(platform, faultType, [name, oldArguments
 
 function expectIntactFiles(app) {
   for (const { value, record } of listMedia(app)) {
-    const file = app.mediaStore.files.get(record.data.filePath);
-    expect(file?.durationMs ?? file?.width).toBe(value);
+    expect(readFileValue(app, record)).toBe(value);
   }
 }
 

@@ -1,10 +1,11 @@
 import { replacePhoto } from '@/lib/store/thunks/photos';
 import { createPhotoRecord, createServicesWithRecords } from '../fakes/records';
-import { createDeferred, launchStore } from '../support/store';
+import { createDeferred } from '../support/promises';
+import { launchStore } from '../support/store';
 
 const OLD_PHOTO = createPhotoRecord('want-water').data;
 
-function launchWithPhoto() {
+function launchStoreWithPhoto() {
   return launchStore(createServicesWithRecords([createPhotoRecord('want-water')]));
 }
 
@@ -29,7 +30,7 @@ test.each([
 );
 
 test('replacing a photo leaves only the new file', async () => {
-  const app = await launchWithPhoto();
+  const app = await launchStoreWithPhoto();
   await app.dispatch(replacePhoto('want-water', 'library'));
 
   const { filePath } = app.getRecords().photos['want-water'];
@@ -48,7 +49,7 @@ test.each([
 ])(
   'the result %s from the %s stores nothing and gives the notice %s',
   async (status, source, noticeId) => {
-    const app = await launchWithPhoto();
+    const app = await launchStoreWithPhoto();
     const storedValues = new Map(app.keyValueStore.disk);
     app.photoPicker.nextStatus = status;
     await app.dispatch(replacePhoto('want-water', source));
@@ -59,7 +60,7 @@ test.each([
 );
 
 test('a failed save keeps the previous photo and deletes the temporary file', async () => {
-  const app = await launchWithPhoto();
+  const app = await launchStoreWithPhoto();
   app.mediaStore.isFull = true;
   await app.dispatch(replacePhoto('want-water', 'library'));
 
@@ -71,7 +72,7 @@ test('a failed save keeps the previous photo and deletes the temporary file', as
 
 describe('after Android destroyed the activity behind the picker', () => {
   async function restartDuringPick(pendingStatus) {
-    const app = await launchWithPhoto();
+    const app = await launchStoreWithPhoto();
     app.photoPicker.nextStatus = createDeferred().promise;
     await app.dispatch(replacePhoto('thing-bowl', 'camera'));
     app.photoPicker.pendingStatus = pendingStatus;

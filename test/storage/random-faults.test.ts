@@ -7,6 +7,7 @@ import {
   COMMANDS,
   EMPTY_SNAPSHOT,
   listMedia,
+  readFileValue,
   takeSnapshot,
 } from './commands';
 import {
@@ -65,8 +66,7 @@ async function createModelChecker(platform) {
   }
 
   function hasInvalidFile({ value, record }) {
-    const file = mediaStore.files.get(record.data.filePath);
-    return (file?.durationMs ?? file?.width) !== value;
+    return readFileValue(app, record) !== value;
   }
 
   async function restartApp(launchFault = null) {
@@ -78,7 +78,7 @@ async function createModelChecker(platform) {
     for (const key of getKeys(snapshot, storableValues)) {
       expect(storableValues[key] ?? [undefined]).toContain(snapshot[key]);
     }
-    // What the user has seen after a launch must not change by itself later.
+    // A value that a launch has loaded must not change without a command.
     storableValues = Object.fromEntries(getKeys(snapshot).map((key) => [key, [snapshot[key]]]));
     checkFiles();
   }
@@ -122,7 +122,7 @@ async function createModelChecker(platform) {
     checkFiles();
   }
 
-  async function checkBrokenRecordsHeal() {
+  async function checkBrokenRecordRemoval() {
     for (const { key, record } of listMedia(app).filter(hasInvalidFile)) {
       await app.dispatch(removeMediaIfBroken(record));
       storableValues[key] = [undefined];
@@ -134,7 +134,7 @@ async function createModelChecker(platform) {
     for (const [index, step] of steps.entries()) await runStep(step, 1000 + index);
     injector.isDiskFull = false;
     await restartApp();
-    await checkBrokenRecordsHeal();
+    await checkBrokenRecordRemoval();
     return app;
   };
 }

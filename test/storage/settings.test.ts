@@ -1,7 +1,9 @@
 import { updateSettings } from '@/lib/store/thunks/settings';
-import { createServicesWithRecords, createSettingsRecord } from '../fakes/records';
+import { createServicesWithSettings } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
-import { advanceTime, createDeferred, launchStore } from '../support/store';
+import { advanceTime } from '../support/clock';
+import { createDeferred } from '../support/promises';
+import { launchStore } from '../support/store';
 
 const DEFAULT_SETTINGS = {
   language: 'en',
@@ -19,7 +21,7 @@ const DEFAULT_SETTINGS = {
   appearance: 'system',
 };
 
-const SPECIFIED_SETTINGS = {
+const BASIC_SETTINGS = {
   language: 'vi',
   dialect: 'south',
   soundOn: false,
@@ -28,7 +30,7 @@ const SPECIFIED_SETTINGS = {
 };
 
 const CHANGED_SETTINGS = {
-  ...SPECIFIED_SETTINGS,
+  ...BASIC_SETTINGS,
   voiceIds: { en: 'first', 'vi-N': 'second', 'vi-S': 'third' },
   hasOpenedGate: true,
   seenVoiceNotices: [],
@@ -39,8 +41,8 @@ const CHANGED_SETTINGS = {
   appearance: 'light',
 };
 
-function launchWithSettings(settings) {
-  return launchStore(createServicesWithRecords([createSettingsRecord(settings)]));
+function launchStoreWithSettings(settings) {
+  return launchStore(createServicesWithSettings(settings));
 }
 
 test.each(['en', 'vi'])('a first launch on a device in %s has the defaults', async (language) => {
@@ -63,9 +65,9 @@ test('every field survives a restart', async () => {
 });
 
 test('settings stored without the voice and adapting fields load, with defaults for those', async () => {
-  const app = await launchWithSettings(SPECIFIED_SETTINGS);
+  const app = await launchStoreWithSettings(BASIC_SETTINGS);
 
-  expect(app.getSettings()).toEqual({ ...DEFAULT_SETTINGS, ...SPECIFIED_SETTINGS });
+  expect(app.getSettings()).toEqual({ ...DEFAULT_SETTINGS, ...BASIC_SETTINGS });
   expect(app.getRecords().hasUnreadableData).toBe(false);
 });
 
@@ -86,19 +88,19 @@ test.each([
   ['gateChallenge', 'yes'],
   ['appearance', {}],
 ])('an invalid %s of %j falls back to its default alone', async (name, value) => {
-  const app = await launchWithSettings({ ...CHANGED_SETTINGS, [name]: value });
+  const app = await launchStoreWithSettings({ ...CHANGED_SETTINGS, [name]: value });
 
   expect(app.getSettings()).toEqual({ ...CHANGED_SETTINGS, [name]: DEFAULT_SETTINGS[name] });
 });
 
 test("an invalid voice id leaves the other locales' voices", async () => {
-  const app = await launchWithSettings({ voiceIds: { en: 7, 'vi-N': 'second' } });
+  const app = await launchStoreWithSettings({ voiceIds: { en: 7, 'vi-N': 'second' } });
 
   expect(app.getSettings().voiceIds).toEqual({ en: null, 'vi-N': 'second', 'vi-S': null });
 });
 
 test('a change made during a slow launch is merged with the stored settings', async () => {
-  const services = createServicesWithRecords([createSettingsRecord({ ttsRate: 0.6 })]);
+  const services = createServicesWithSettings({ ttsRate: 0.6 });
   const keyListing = createDeferred();
   jest.spyOn(services.keyValueStore, 'listKeys').mockReturnValueOnce(keyListing.promise);
   const app = await launchStore(services);
@@ -112,20 +114,20 @@ test('a change made during a slow launch is merged with the stored settings', as
 
 describe('on a full disk', () => {
   async function failToTurnSoundOff() {
-    const app = await launchWithSettings({ soundOn: true });
-    app.keyValueStore.failsWrites = true;
+    const app = await launchStoreWithSettings({ soundOn: true });
+    app.keyValueStore.failsToWrite = true;
     await app.dispatch(updateSettings({ soundOn: false }));
     return app;
   }
 
-  test('a change applies at once, with a notice that it was not saved', async () => {
+  test('a change applies immediately, with a notice that it was not saved', async () => {
     const app = await failToTurnSoundOff();
 
     expect(app.getSettings().soundOn).toBe(false);
     expect(app.getNoticeId()).toBe('settingsNotSaved');
   });
 
-  test('the stored value stays', async () => {
+  test('the stored value is kept', async () => {
     const app = await failToTurnSoundOff();
 
     expect((await app.restart()).getSettings().soundOn).toBe(true);
@@ -133,7 +135,7 @@ describe('on a full disk', () => {
 
   test('the next successful save includes the failed change and clears the notice', async () => {
     const app = await failToTurnSoundOff();
-    app.keyValueStore.failsWrites = false;
+    app.keyValueStore.failsToWrite = false;
     await app.dispatch(updateSettings({ ttsRate: 0.3 }));
 
     expect(app.getNoticeId()).toBeNull();

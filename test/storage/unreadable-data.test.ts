@@ -19,7 +19,7 @@ const KEYS = Object.keys(RECORDS);
 const RECORDING_KEY = 'recording:want-water:en';
 const RECORDING = RECORDS[RECORDING_KEY];
 
-const DAMAGES = [
+const CORRUPTIONS = [
   ['truncated', (record) => serializeRecord(record).slice(0, -10)],
   ['empty', () => ''],
   ['null', () => 'null'],
@@ -48,9 +48,9 @@ function getArchivedValues({ keyValueStore }) {
     .map(([, value]) => value);
 }
 
-describe.each(DAMAGES)('a %s value', (_damage, damageRecord) => {
+describe.each(CORRUPTIONS)('a %s value', (_corruption, corruptRecord) => {
   test.each(KEYS)('under %s is reported, and every other record loads', async (key) => {
-    const app = await launchStore(createServices({ [key]: damageRecord(RECORDS[key]) }));
+    const app = await launchStore(createServices({ [key]: corruptRecord(RECORDS[key]) }));
 
     expect(getLoadedKeys(app)).toEqual(KEYS.filter((otherKey) => otherKey !== key));
     expect(app.getRecords().hasUnreadableData).toBe(true);
@@ -58,7 +58,7 @@ describe.each(DAMAGES)('a %s value', (_damage, damageRecord) => {
 
   test('is not overwritten by a launch, and keeps its file', async () => {
     const services = createServices(
-      Object.fromEntries(KEYS.map((key) => [key, damageRecord(RECORDS[key])])),
+      Object.fromEntries(KEYS.map((key) => [key, corruptRecord(RECORDS[key])])),
     );
     const storedValues = new Map(services.keyValueStore.disk);
     await launchStore(services);
@@ -68,7 +68,7 @@ describe.each(DAMAGES)('a %s value', (_damage, damageRecord) => {
   });
 
   test('is archived when a later save replaces it', async () => {
-    const value = damageRecord(RECORDING);
+    const value = corruptRecord(RECORDING);
     const app = await launchStore(createServices({ [RECORDING_KEY]: value }));
     await app.recordCard('want-water');
 
@@ -95,16 +95,25 @@ test.each([
   expect(getLoadedKeys(app)).toEqual(KEYS.filter((otherKey) => otherKey !== key));
 });
 
-test('newer-version settings are archived when a setting changes', async () => {
+test('newer-version settings are archived when an adult changes a setting', async () => {
   const value = '{"version":2,"data":{"language":"vi"}}';
   const app = await launchStore(createServices({ settings: value }));
-  await app.dispatch(updateSettings({ soundOn: false }));
+  await app.dispatch(updateSettings({ ttsRate: 0.5 }));
 
   expect(getArchivedValues(app)).toEqual([value]);
 });
 
-test('an unreadable value stays when it cannot be archived', async () => {
-  const services = createServices({ [RECORDING_KEY]: 'damaged' });
+test('newer-version settings are not replaced when the sound is toggled', async () => {
+  const value = '{"version":2,"data":{"language":"vi"}}';
+  const app = await launchStore(createServices({ settings: value }));
+
+  await app.dispatch(updateSettings({ soundOn: false }));
+
+  expect(app.keyValueStore.disk.get('settings')).toBe(value);
+});
+
+test('an unreadable value is kept when it cannot be archived', async () => {
+  const services = createServices({ [RECORDING_KEY]: 'corrupt' });
   const { setItem } = services.keyValueStore;
   services.keyValueStore.setItem = (key, value) =>
     key.startsWith('archive:') ? Promise.reject(new Error('No space left')) : setItem(key, value);
@@ -112,7 +121,7 @@ test('an unreadable value stays when it cannot be archived', async () => {
   await app.recordCard('want-water');
 
   expect(app.getNoticeId()).toBe('notEnoughSpace');
-  expect(app.keyValueStore.disk.get(RECORDING_KEY)).toBe('damaged');
+  expect(app.keyValueStore.disk.get(RECORDING_KEY)).toBe('corrupt');
 });
 
 test('archived values and unknown record types are not reported as unreadable', async () => {
@@ -132,14 +141,14 @@ test('a value that could not be read back never replaces a record', async () => 
 });
 
 describe('failed reads', () => {
-  async function launchWithUnreadableKey(key, storedValues = {}) {
+  async function launchStoreWithUnreadableKey(key, storedValues = {}) {
     const services = createServices(storedValues);
     services.keyValueStore.unreadableKeys.add(key);
     return launchStore(services);
   }
 
   test.each(KEYS)('an unreadable row %s is reported, and every other record loads', async (key) => {
-    const app = await launchWithUnreadableKey(key);
+    const app = await launchStoreWithUnreadableKey(key);
 
     expect(getLoadedKeys(app)).toEqual(KEYS.filter((otherKey) => otherKey !== key));
     expect(app.getRecords().hasUnreadableData).toBe(true);
@@ -155,14 +164,14 @@ describe('failed reads', () => {
   });
 
   test('a change is not saved over settings that still cannot be read', async () => {
-    const app = await launchWithUnreadableKey('settings');
+    const app = await launchStoreWithUnreadableKey('settings');
     await app.dispatch(updateSettings({ soundOn: false }));
 
     expect(app.keyValueStore.disk.get('settings')).toBe(serializeRecord(RECORDS.settings));
   });
 
   test('a change is merged into settings that only the launch failed to read', async () => {
-    const app = await launchWithUnreadableKey('settings');
+    const app = await launchStoreWithUnreadableKey('settings');
     app.keyValueStore.unreadableKeys.clear();
     await app.dispatch(updateSettings({ soundOn: false }));
 
@@ -171,7 +180,7 @@ describe('failed reads', () => {
 
   test('a recovery copy does not replace a value that could not be read', async () => {
     const recoveryValue = serializeRecord(createSetRecord('a', 'Unsaved', ['want-no']));
-    const app = await launchWithUnreadableKey('set:a', { 'temporary:set:a': recoveryValue });
+    const app = await launchStoreWithUnreadableKey('set:a', { 'temporary:set:a': recoveryValue });
 
     expect(app.keyValueStore.disk.get('set:a')).toBe(serializeRecord(RECORDS['set:a']));
   });
@@ -199,23 +208,23 @@ describe('the temporary key', () => {
     expect(app.keyValueStore.disk.get('set:b')).toBe(value);
   });
 
-  test('loads on a full disk, and its failed copy does not pass for a stored value', async () => {
+  test('loads on a full disk, and its failed copy is not listed as a stored value', async () => {
     const services = createServices({ 'temporary:set:b': serializeRecord(newSet) });
-    services.keyValueStore.failsWrites = true;
+    services.keyValueStore.failsToWrite = true;
     const app = await launchStore(services);
 
     expect(app.getRecords().sets.b).toEqual(newSet.data);
     expect(await app.keyValueStore.listKeys()).not.toContain('set:b');
   });
 
-  test('is ignored when its value is damaged', async () => {
+  test('is ignored when its value is corrupt', async () => {
     const app = await launchStore(createServices({ 'temporary:set:b': '{"version":1,' }));
 
     expect(app.keyValueStore.disk.has('set:b')).toBe(false);
     expect(app.getRecords().hasUnreadableData).toBe(false);
   });
 
-  test('is gone after a completed save', async () => {
+  test('is removed after a completed save', async () => {
     const app = await launchStore();
     await app.recordCard('want-water');
 

@@ -1,7 +1,7 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AppProviders } from '@/components/app-providers';
+import { createServicesWithRecords, createServicesWithSettings } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
 
 const appStateListeners = new Set();
@@ -28,7 +28,16 @@ export async function renderApp(services = createFakeServices(), initialUrl = '/
   return services;
 }
 
-/** Kills the app and launches it again with what reached the disk. */
+/** Launches the app on a device that stores `records`, and returns its services. */
+export function renderAppWithRecords(records = []) {
+  return renderApp(createServicesWithRecords(records));
+}
+
+export function renderAppWithSettings(settings, otherRecords = []) {
+  return renderApp(createServicesWithSettings(settings, otherRecords));
+}
+
+/** Unmounts the app and launches it again with the persisted values. */
 export async function restartApp(services) {
   screen.unmount();
   services.keyValueStore.restart();
@@ -39,22 +48,10 @@ export async function changeAppState(status) {
   await act(async () => appStateListeners.forEach((listener) => listener(status)));
 }
 
-export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+/** Moves the app to the background for `durationMs`, then to the foreground. */
+export async function suspendApp(durationMs) {
+  await changeAppState('background');
+  await advanceTime(durationMs);
+  await changeAppState('active');
   await advanceTime();
-}
-
-export async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
-
-/** The mock ignores a gesture's duration; Playwright covers the thresholds. */
-export async function fireLongPress(gestureTestId) {
-  await act(async () => fireGestureHandler(getByGestureTestId(gestureTestId)));
-  await advanceTime();
-}
-
-export function openAdultMenu() {
-  return fireLongPress('adult-gate');
 }

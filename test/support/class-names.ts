@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import ts from 'typescript';
+import { readSourceFiles } from './source-files';
 
 function isClassList(node) {
   if (ts.isJsxAttribute(node)) return /className$/i.test(node.name.getText());
@@ -24,13 +23,9 @@ function collectClassNames(node, isInClassList, classNames) {
 /** Every class in a `className` prop, `cva` or `mergeClasses` under app/ and components/. */
 export function findUsedClassNames() {
   const classNames = [];
-  for (const directory of ['app', 'components']) {
-    const fileNames = readdirSync(directory, { recursive: true, encoding: 'utf8' });
-    for (const fileName of fileNames.filter((name) => /\.tsx?$/.test(name))) {
-      const text = readFileSync(path.join(directory, fileName), 'utf8');
-      const sourceFile = ts.createSourceFile(fileName, text, ts.ScriptTarget.Latest, true);
-      collectClassNames(sourceFile, false, classNames);
-    }
+  for (const { filePath, text } of readSourceFiles(['app', 'components'])) {
+    const sourceFile = ts.createSourceFile(filePath, text, ts.ScriptTarget.Latest, true);
+    collectClassNames(sourceFile, false, classNames);
   }
   return [...new Set(classNames)];
 }

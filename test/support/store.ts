@@ -1,11 +1,13 @@
 import { getCard } from '@/lib/content/library';
 import { createAppStore } from '@/lib/store/store';
 import { selectNoticeId } from '@/lib/store/selectors';
-import { launchApp } from '@/lib/store/thunks/lifecycle';
+import { enterBackground, enterForeground, launchApp } from '@/lib/store/thunks/lifecycle';
 import { playCard } from '@/lib/store/thunks/playback';
 import { startRecording, stopRecording } from '@/lib/store/thunks/recordings';
 import { updateSettings } from '@/lib/store/thunks/settings';
+import { createRecordingRecord, createServicesWithRecords } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
+import { advanceTime } from './clock';
 
 const LOCALE_SETTINGS = {
   en: { language: 'en' },
@@ -15,17 +17,6 @@ const LOCALE_SETTINGS = {
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
-
-/** Advances the fake clock and lets promises settle. */
-export function advanceTime(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-export function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
 
 /** Launches the real store, without rendering. Returns `services` plus functions that drive it. */
 export async function launchStore(services = createFakeServices()) {
@@ -53,10 +44,22 @@ export async function launchStore(services = createFakeServices()) {
       await advanceTime(durationMs);
       await dispatch(stopRecording());
     },
-    /** Launches a new store with what reached the disk. */
+    /** Launches a new store with the persisted values. */
     restart() {
       services.keyValueStore.restart();
       return launchStore(services);
     },
   };
+}
+
+/** Launches the store on a device that has a recording of `want-water` in `locale`. */
+export function launchStoreWithRecording(locale = 'en') {
+  return launchStore(createServicesWithRecords([createRecordingRecord('want-water', locale)]));
+}
+
+/** Moves `app` to the background for `durationMs`, then to the foreground. */
+export async function suspendStore(app, durationMs = 0) {
+  await app.dispatch(enterBackground());
+  await advanceTime(durationMs);
+  await app.dispatch(enterForeground());
 }

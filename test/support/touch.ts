@@ -22,7 +22,7 @@ export function endTouch(element, point = DEFAULT_POINT) {
   act(() => element.props.onResponderRelease(createTouchEvent(point)));
 }
 
-/** What a pressable receives when a scroll view takes over its touch. */
+/** Terminates the responder of `element`, as a scroll view does when it starts to scroll. */
 export function cancelTouch(element) {
   act(() => element.props.onResponderTerminate(createTouchEvent(DEFAULT_POINT)));
 }

@@ -19,7 +19,7 @@ export function getUnreleasedPlayers() {
   return playerModule.players.filter((player) => !player.isReleased);
 }
 
-/** What the module does in the background, and on iOS at the start of an interruption. */
+/** Simulates the module's pause in the background, and on iOS at the start of an interruption. */
 export function pausePlayers() {
   for (const player of playerModule.registry) {
     if (player.isReleased || !player.playing) continue;

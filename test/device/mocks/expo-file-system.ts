@@ -34,7 +34,7 @@ export function clearCache() {
   for (const uri of listFileUris(Paths.cache)) fileSystem.files.delete(uri);
 }
 
-/** What an iOS update or restore does: the same files appear under another absolute path. */
+/** Simulates an iOS update or restore, which moves every file under `containerUri`. */
 export function moveContainer(containerUri) {
   const moveUri = (uri) => uri.replace(fileSystem.containerUri, containerUri);
   fileSystem.files = new Map([...fileSystem.files].map(([uri, file]) => [moveUri(uri), file]));

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 import { runWithErrorContext } from './errors';
 
@@ -12,4 +13,13 @@ export function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>
   return runWithErrorContext(filePath, () =>
     parseWithSchema(schema, JSON.parse(fs.readFileSync(filePath, 'utf8'))),
   );
+}
+
+/** Returns the paths of the JSON files in `directory`, sorted by name. */
+export function listJsonFiles(directory: string): string[] {
+  return fs
+    .readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .sort()
+    .map((fileName) => path.join(directory, fileName));
 }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const ART_DIRECTORY = path.join(PROJECT_DIRECTORY, 'art');
 export const COMPOSITIONS_DIRECTORY = path.join(ART_DIRECTORY, 'compositions');
 export const ASSETS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets');
