@@ -56,3 +56,16 @@ test('a duplicate scrolls into view at the end of a long list', async ({ page })
 
   await expect(page.getByRole('radio', { name: 'Lesson 1 (copy)' })).toBeInViewport();
 });
+
+test('on a small phone, the first match is above where the keyboard opens', async ({ page }) => {
+  const keyboardTop = 315;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await openAdultScreen(page, 'Sets');
+  await getButton(page, 'New set').click();
+  await page.getByRole('textbox', { name: 'Search cards' }).tap();
+  await page.keyboard.type('hurts');
+  const match = page.getByRole('checkbox', { name: 'It hurts here.' });
+
+  await expect.poll(async () => (await match.boundingBox()).y).toBeLessThan(keyboardTop);
+});

@@ -49,7 +49,7 @@ export function HomeScreen() {
           <Text
             role="heading"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            className="flex-1 font-semibold"
+            className="flex-1 font-semibold text-sm min-[380px]:text-base"
           >
             {setName ?? t('home.allCards')}
           </Text>

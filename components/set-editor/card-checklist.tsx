@@ -54,7 +54,7 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
 
   // Otherwise the keyboard covers the matches on a small phone.
   function scrollSearchToTop() {
-    listRef.current?.scrollToOffset({ offset: searchOffset.current, animated: true });
+    listRef.current?.scrollToOffset({ offset: searchOffset.current, animated: false });
   }
 
   function toggleOnlySelected() {
