@@ -6,3 +6,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Tailwind's browser reset replaces the placeholder colour that the app sets with a pale grey. */
+input:placeholder-shown,
+input::placeholder {
+  color: var(--muted-foreground) !important;
+}

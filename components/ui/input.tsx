@@ -18,11 +18,12 @@ export function Input({ isInvalid = false, leading, trailing, ...props }: InputP
       <TextInput
         className={mergeClasses(
           // No line height: with one, iOS draws a single-line field's text off-centre.
-          'min-h-12 rounded-2xl border bg-card py-2 font-normal text-[16px] text-foreground placeholder:text-muted-foreground',
+          'min-h-12 rounded-2xl border bg-card py-2 font-normal text-[16px] text-foreground',
           isInvalid ? 'border-destructive' : 'border-control',
           leading ? 'px-12' : 'px-4',
         )}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors['muted-foreground']}
         cursorColor={colors.primary}
         {...props}
       />
