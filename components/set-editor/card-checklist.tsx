@@ -14,6 +14,8 @@ import { buildChecklistRows, type ChecklistRow } from '@/lib/sets/checklist-rows
 import { BasicNeedsOffer } from './basic-needs-offer';
 import { ChecklistRowView } from './checklist-row';
 
+const SEARCH_GAP = 12;
+
 interface CardChecklistProps {
   selection: CardSelection;
   /** Scrolls away with the list, which leaves room for the rows above the keyboard. */
@@ -28,7 +30,7 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
   // Topics start collapsed in the whole library and expanded in a narrowed list.
   const [toggledTopicIds, setToggledTopicIds] = useState<string[]>([]);
   const listRef = useRef<FlashListRef<ChecklistRow>>(null);
-  const searchOffset = useRef(0);
+  const heightAboveSearch = useRef(0);
   const matches = useCardSearch(query);
   const isNarrowed = query.trim() !== '' || onlyCardIds !== null;
 
@@ -54,7 +56,10 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
 
   // Otherwise the keyboard covers the matches on a small phone.
   function scrollSearchToTop() {
-    listRef.current?.scrollToOffset({ offset: searchOffset.current, animated: false });
+    listRef.current?.scrollToOffset({
+      offset: heightAboveSearch.current + SEARCH_GAP,
+      animated: false,
+    });
   }
 
   function toggleOnlySelected() {
@@ -77,14 +82,17 @@ export function CardChecklist({ selection, header }: CardChecklistProps) {
       )}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
-          {header}
-          <BasicNeedsOffer
-            selection={selection}
-            onAdd={() => onlyCardIds && setOnlyCardIds(new Set(selection.getCardIds()))}
-          />
-          <View onLayout={({ nativeEvent }) => (searchOffset.current = nativeEvent.layout.y)}>
-            <SearchInput query={query} onChange={changeQuery} onFocus={scrollSearchToTop} />
+          <View
+            className="gap-3"
+            onLayout={({ nativeEvent }) => (heightAboveSearch.current = nativeEvent.layout.height)}
+          >
+            {header}
+            <BasicNeedsOffer
+              selection={selection}
+              onAdd={() => onlyCardIds && setOnlyCardIds(new Set(selection.getCardIds()))}
+            />
           </View>
+          <SearchInput query={query} onChange={changeQuery} onFocus={scrollSearchToTop} />
           <View className="flex-row">
             <Chip
               icon={ListChecks}
