@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import type { CardFilters } from '@/lib/content/card-filters';
-import { parts, subcategories, topics } from '@/lib/content/library';
+import { getPartSubcategories, parts, topics } from '@/lib/content/library';
 import { getTitle } from '@/lib/content/locale';
 import type { Titled } from '@/lib/content/types';
 import { useAppSelector, useLocale } from '@/lib/store/hooks';
@@ -29,7 +29,7 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
     items.map((item) => ({ id: item.id, label: getTitle(item, locale) }));
 
   // Each choice narrows the next: part, then sub-category where the part has any, then topic.
-  const partSubcategories = subcategories.filter((subcategory) => subcategory.partId === partId);
+  const partSubcategories = getPartSubcategories(partId);
   const gridTopics = topics.filter(
     (topic) => topic.partId === partId && topic.subcategoryId === subcategoryId,
   );

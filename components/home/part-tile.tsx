@@ -8,7 +8,7 @@ import { ThemeScope } from '@/components/ui/theme-scope';
 import { getTitle } from '@/lib/content/locale';
 import type { Part } from '@/lib/content/types';
 import { useAppSelector, useLocale } from '@/lib/store/hooks';
-import { selectVisibleCards } from '@/lib/store/selectors';
+import { selectVisiblePartIds } from '@/lib/store/selectors';
 import { mergeClasses } from '@/lib/theme/class-names';
 
 interface PartTileProps {
@@ -20,9 +20,7 @@ interface PartTileProps {
 export function PartTile({ part, isStacked }: PartTileProps) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const hasCards = useAppSelector((state) =>
-    selectVisibleCards(state).some((card) => card.partId === part.id),
-  );
+  const hasCards = useAppSelector((state) => selectVisiblePartIds(state).has(part.id));
 
   return (
     <ThemeScope partId={part.id} className="flex-1">

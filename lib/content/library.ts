@@ -4,7 +4,7 @@ import subcategoriesJson from '@/content/subcategories.json';
 import topicsJson from '@/content/topics.json';
 import { groupBy } from '@/lib/group-by';
 import { cardFiles } from './card-files';
-import type { Card, Part, PartId, QuestionGroup, Subcategory, Topic } from './types';
+import type { Card, Part, QuestionGroup, Subcategory, Topic } from './types';
 
 // The tests validate the bundled files, including their order, so launch does not.
 export const parts = partsJson as Part[];
@@ -53,6 +53,6 @@ export function findCards(cardIds: readonly string[]): Card[] {
   return cardIds.map(findCard).filter((card) => card !== undefined);
 }
 
-export function getPartSubcategories(partId: PartId): Subcategory[] {
+export function getPartSubcategories(partId: string | null): Subcategory[] {
   return subcategories.filter((subcategory) => subcategory.partId === partId);
 }

@@ -24,7 +24,7 @@ export function createRecordingSession(
 ) {
   let hasPermission = false;
   let endReason: 'stopped' | 'cancelled' | null = null;
-  let isForeground = Promise.resolve(true);
+  let foregroundPromise = Promise.resolve(true);
   let resolveForeground = () => {};
   let resolveEnd = () => {};
   const endRequest = new Promise<void>((resolve) => (resolveEnd = resolve));
@@ -54,10 +54,10 @@ export function createRecordingSession(
     onPhaseChange('starting');
     hasPermission = await recorder.requestPermission();
     if (!hasPermission) return { status: 'denied' };
-    if (!endReason && !(await withTimeout(isForeground, FOREGROUND_TIMEOUT_MS, false))) {
+    if (!endReason && !(await withTimeout(foregroundPromise, FOREGROUND_TIMEOUT_MS, false))) {
       requestEnd('cancelled');
     }
-    // Answering the permission prompt means letting go of a held Record button.
+    // A held Record button is released to answer the permission prompt, which requests the end.
     if (endReason) return { status: endReason === 'cancelled' ? 'cancelled' : 'not-started' };
 
     await recorder.startRecording(MAX_RECORDING_MS, () => requestEnd('stopped'));
@@ -82,7 +82,7 @@ export function createRecordingSession(
     /** The permission prompt also takes the app out of the foreground, and must not end it. */
     stopForBackground() {
       if (hasPermission) requestEnd('stopped');
-      else isForeground = new Promise((resolve) => (resolveForeground = () => resolve(true)));
+      else foregroundPromise = new Promise((resolve) => (resolveForeground = () => resolve(true)));
     },
     resumeForForeground: () => resolveForeground(),
   };

@@ -17,6 +17,10 @@ export function selectLocale(state: RootState): Locale {
   return getLocale(language, dialect);
 }
 
+function selectOtherDialectLocale(state: RootState): Locale {
+  return selectLocale(state) === 'vi-N' ? 'vi-S' : 'vi-N';
+}
+
 export function selectPhoto(state: RootState, cardId: string): CardPhoto | undefined {
   return state.records.photos[cardId];
 }
@@ -50,6 +54,12 @@ export const selectVisibleCards = createSelector(
   { memoize: lruMemoize },
 );
 
+/** Memoized, because Home stays mounted under a grid and selects this on every tap. */
+export const selectVisiblePartIds = createSelector(
+  [selectVisibleCards],
+  (visibleCards) => new Set(visibleCards.map((card) => card.partId)),
+);
+
 export function selectIsVoiceMissing(state: RootState): boolean {
   return isVoiceMissing(state.playback.voiceList, selectSettings(state).language);
 }
@@ -71,13 +81,13 @@ export function selectVoiceStatus(state: RootState) {
   if (voiceIds[locale] !== null && !findChosenVoiceId(voiceList, voiceIds, locale)) {
     return 'replaced';
   }
-  const otherLocale = locale === 'vi-N' ? 'vi-S' : 'vi-N';
+  const otherLocale = selectOtherDialectLocale(state);
   const isShared = locale !== 'en' && voiceId === resolveVoiceId(voiceList, voiceIds, otherLocale);
   return isShared ? 'shared' : 'ready';
 }
 
 export function selectHasOtherDialectRecordings(state: RootState): boolean {
-  const otherLocale = selectLocale(state) === 'vi-N' ? 'vi-S' : 'vi-N';
+  const otherLocale = selectOtherDialectLocale(state);
   return Object.values(state.records.recordings).some(({ locale }) => locale === otherLocale);
 }
 
